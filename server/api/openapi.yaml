@@ -1,0 +1,743 @@
+openapi: 3.0.3
+info:
+  title: Enedra API
+  version: 1.0.0
+  description: |
+    Ids are UUIDs and instants are RFC 3339. A list is `{ items, nextCursor? }`. Before validation,
+    the strings of a request body are trimmed and normalized to NFC, and emails are lower-cased.
+    A resource that the caller may not know about is 404; a forbidden action on a visible one is 403.
+security:
+  - bearerToken: []
+
+paths:
+  /auth/code/request:
+    post:
+      operationId: requestSignInCode
+      summary: Email a six-digit code that is valid for 10 minutes
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/CodeRequest" } } }
+      responses:
+        "204":
+          description: The mail server accepted the email.
+        default: { $ref: "#/components/responses/Failure" }
+  /auth/code/verify:
+    post:
+      operationId: verifySignInCode
+      summary: Sign in with an emailed code, creating the account on first use
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/CodeCredentials" } } }
+      responses:
+        "200":
+          description: A new session.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Session" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /auth/login:
+    post:
+      operationId: signInWithPassword
+      summary: Sign in with a password
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/PasswordCredentials" } } }
+      responses:
+        "200":
+          description: A new session.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Session" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /auth/logout:
+    post:
+      operationId: signOut
+      summary: Revoke the session of the bearer token
+      responses:
+        "204":
+          description: The session is revoked.
+        default: { $ref: "#/components/responses/Failure" }
+  /me:
+    get:
+      operationId: getMe
+      summary: Get the caller's account
+      responses:
+        "200":
+          description: The account.
+          content: { application/json: { schema: { $ref: "#/components/schemas/User" } } }
+        default: { $ref: "#/components/responses/Failure" }
+    patch:
+      operationId: updateMe
+      summary: Change the given properties of the caller's account
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/UserUpdate" } } }
+      responses:
+        "200":
+          description: The updated account.
+          content: { application/json: { schema: { $ref: "#/components/schemas/User" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /me/password:
+    put:
+      operationId: setPassword
+      summary: Set the password with a fresh emailed code and revoke the other sessions
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/PasswordUpdate" } } }
+      responses:
+        "204":
+          description: The password is set.
+        default: { $ref: "#/components/responses/Failure" }
+  /health:
+    get:
+      operationId: getHealth
+      summary: Check that the database answers
+      security: []
+      responses:
+        "200":
+          description: The server is ready.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Health" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /events:
+    get:
+      operationId: listEvents
+      summary: List the published events that have not started, soonest first
+      parameters:
+        - { name: lat, in: query, schema: { $ref: "#/components/schemas/Latitude" } }
+        - { name: lng, in: query, schema: { $ref: "#/components/schemas/Longitude" } }
+        - { name: radiusKm, in: query, schema: { type: number, format: double, minimum: 1, maximum: 20000 } }
+        - { name: startDate, in: query, schema: { type: string, format: date } }
+        - { name: endDate, in: query, schema: { type: string, format: date } }
+        - { name: fieldId, in: query, schema: { type: string, format: uuid } }
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of events. `lat` and `lng` go together; `radiusKm` then defaults to 100.
+          content: { application/json: { schema: { $ref: "#/components/schemas/EventSummaryList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+    post:
+      operationId: createEvent
+      summary: Create a draft on a field that the caller owns
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/EventInput" } } }
+      responses:
+        "201":
+          description: The draft.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Event" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /events/{eventId}:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    get:
+      operationId: getEvent
+      summary: Get an event
+      responses:
+        "200":
+          description: The event.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Event" } } }
+        default: { $ref: "#/components/responses/Failure" }
+    put:
+      operationId: updateEvent
+      summary: Replace a draft or a published event
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/EventInput" } } }
+      responses:
+        "200":
+          description: The updated event. An overlap is 409 `booking_conflict`.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Event" } } }
+        default: { $ref: "#/components/responses/Failure" }
+    delete:
+      operationId: deleteEvent
+      summary: Delete an event, or archive it when others have history with it
+      responses:
+        "204":
+          description: The event has left every list.
+        default: { $ref: "#/components/responses/Failure" }
+  /events/{eventId}/publish:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    post:
+      operationId: publishEvent
+      summary: Book the field parts and publish a draft
+      responses:
+        "200":
+          description: The published event. An overlap is 409 `booking_conflict`.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Event" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /events/{eventId}/cancel:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    post:
+      operationId: cancelEvent
+      summary: Cancel an event and notify its registrants
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/EventCancellation" } } }
+      responses:
+        "200":
+          description: The cancelled event.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Event" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /fields/{fieldId}/bookings:
+    parameters: [{ $ref: "#/components/parameters/FieldId" }]
+    get:
+      operationId: listFieldBookings
+      summary: List the bookings that overlap the Athens dates from startDate to endDate
+      parameters:
+        - { name: startDate, in: query, schema: { type: string, format: date } }
+        - { name: endDate, in: query, schema: { type: string, format: date } }
+      responses:
+        "200":
+          description: The bookings. `startDate` defaults to today and `endDate` to a year after `startDate`.
+          content: { application/json: { schema: { $ref: "#/components/schemas/FieldPartBookingList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /me/events:
+    get:
+      operationId: listMyEvents
+      summary: List the events that the caller organizes or staffs
+      parameters:
+        - { name: group, in: query, required: true, schema: { $ref: "#/components/schemas/EventGroup" } }
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of events, latest first for `past` and soonest first otherwise.
+          content: { application/json: { schema: { $ref: "#/components/schemas/EventSummaryList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /me/registrations:
+    get:
+      operationId: listMyRegistrations
+      summary: List the caller's registrations with their events, latest event first
+      parameters:
+        - { name: endsAfter, in: query, schema: { type: string, format: date-time } }
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of registrations.
+          content: { application/json: { schema: { $ref: "#/components/schemas/PlayerRegistrationList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /fields:
+    post:
+      operationId: createField
+      summary: Create a field that the caller owns
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/FieldInput" } } }
+      responses:
+        "201":
+          description: The new field.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Field" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /fields/{fieldId}:
+    parameters: [{ $ref: "#/components/parameters/FieldId" }]
+    get:
+      operationId: getField
+      summary: Get a field
+      responses:
+        "200":
+          description: The field.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Field" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /me/fields:
+    get:
+      operationId: listMyFields
+      summary: List the caller's fields, oldest first
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of fields.
+          content: { application/json: { schema: { $ref: "#/components/schemas/FieldList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /events/{eventId}/registrations:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    post:
+      operationId: createRegistration
+      summary: Register the caller
+      responses:
+        "201":
+          description: The registration. Registering twice returns the existing one.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Registration" } } }
+        default: { $ref: "#/components/responses/Failure" }
+    get:
+      operationId: listRegistrations
+      summary: List the registrations of an event for its organizer, oldest first
+      parameters:
+        - { name: status, in: query, schema: { $ref: "#/components/schemas/RegistrationStatus" } }
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of registrations.
+          content: { application/json: { schema: { $ref: "#/components/schemas/RegistrationList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /events/{eventId}/registration-decisions:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    post:
+      operationId: decideRegistrations
+      summary: Approve or reject registrations, or undo rejections
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/RegistrationDecision" } } }
+      responses:
+        "200":
+          description: Approvals go to the oldest first. When none fits, the response is 409 `event_full`.
+          content: { application/json: { schema: { $ref: "#/components/schemas/RegistrationDecisionResult" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /registrations/{registrationId}/cancel:
+    parameters: [{ $ref: "#/components/parameters/RegistrationId" }]
+    post:
+      operationId: cancelRegistration
+      summary: Cancel the caller's registration before the game starts
+      responses:
+        "200":
+          description: The cancelled registration.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Registration" } } }
+        default: { $ref: "#/components/responses/Failure" }
+
+components:
+  securitySchemes:
+    bearerToken: { type: http, scheme: bearer, bearerFormat: JWT }
+  parameters:
+    EventId: { name: eventId, in: path, required: true, schema: { type: string, format: uuid } }
+    FieldId: { name: fieldId, in: path, required: true, schema: { type: string, format: uuid } }
+    TeamId: { name: teamId, in: path, required: true, schema: { type: string, format: uuid } }
+    RegistrationId:
+      { name: registrationId, in: path, required: true, schema: { type: string, format: uuid } }
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema: { type: string, maxLength: 400 }
+    Limit:
+      name: limit
+      in: query
+      description: The page size, 100 when omitted.
+      schema: { type: integer, minimum: 1, maximum: 100 }
+  responses:
+    Failure:
+      description: The request was refused or failed.
+      content: { application/json: { schema: { $ref: "#/components/schemas/Error" } } }
+  schemas:
+    SignInCode: { type: string, pattern: "^[0-9]{6}$" }
+    CodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email: { $ref: "#/components/schemas/Email" }
+    CodeCredentials:
+      type: object
+      required: [email, code]
+      properties:
+        email: { $ref: "#/components/schemas/Email" }
+        code: { $ref: "#/components/schemas/SignInCode" }
+    PasswordCredentials:
+      type: object
+      required: [email, password]
+      properties:
+        email: { $ref: "#/components/schemas/Email" }
+        password: { type: string, minLength: 1 }
+    PasswordUpdate:
+      type: object
+      required: [code, password]
+      properties:
+        code: { $ref: "#/components/schemas/SignInCode" }
+        password: { type: string, minLength: 8, description: At most 72 bytes in UTF-8. }
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: "#/components/schemas/User" }
+    Locale: { type: string, enum: [en, el] }
+    User:
+      type: object
+      required:
+        [id, email, displayName, locale, hasPassword, notifyApprovals, notifyTeam, notifyEvents, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        email: { $ref: "#/components/schemas/Email" }
+        displayName: { type: string, description: Empty until the user has chosen one. }
+        locale: { $ref: "#/components/schemas/Locale" }
+        avatarUrl: { $ref: "#/components/schemas/ImageUrl" }
+        hasPassword: { type: boolean }
+        notifyApprovals: { type: boolean }
+        notifyTeam: { type: boolean }
+        notifyEvents: { type: boolean }
+        homeLat: { $ref: "#/components/schemas/Latitude" }
+        homeLng: { $ref: "#/components/schemas/Longitude" }
+        createdAt: { type: string, format: date-time }
+    UserUpdate:
+      description: "`homeLat` and `homeLng` go together: two numbers, or two nulls to clear them."
+      type: object
+      properties:
+        displayName: { type: string, minLength: 1, maxLength: 80 }
+        locale: { $ref: "#/components/schemas/Locale" }
+        notifyApprovals: { type: boolean }
+        notifyTeam: { type: boolean }
+        notifyEvents: { type: boolean }
+        homeLat: { type: number, format: double, minimum: -90, maximum: 90, nullable: true }
+        homeLng: { type: number, format: double, minimum: -180, maximum: 180, nullable: true }
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status: { type: string }
+    Error:
+      type: object
+      required: [code, message, detail]
+      properties:
+        code: { type: string }
+        message: { type: string, description: "For the user, in the language of Accept-Language." }
+        detail: { type: string, description: Technical English. }
+        fieldErrors: { type: array, items: { $ref: "#/components/schemas/FieldError" } }
+        conflicts:
+          description: Present with the code `booking_conflict`.
+          type: array
+          items: { $ref: "#/components/schemas/FieldPartBooking" }
+    FieldError:
+      type: object
+      required: [field, message]
+      properties:
+        field: { type: string, description: "A dotted JSON path or a parameter name." }
+        message: { type: string }
+    Email: { type: string, format: email, maxLength: 254, x-go-type: string }
+    Latitude: { type: number, format: double, minimum: -90, maximum: 90 }
+    Longitude: { type: number, format: double, minimum: -180, maximum: 180 }
+    ImageUrl: { type: string, description: "A path on this server, such as `/images/{imageId}`." }
+    Schedule:
+      description: "arrival ≤ briefing ≤ chrono ≤ start < debrief ≤ end, within 7 days."
+      type: object
+      required: [arrivalAt, briefingAt, chronoAt, startAt, debriefAt, endAt]
+      properties:
+        arrivalAt: { type: string, format: date-time }
+        briefingAt: { type: string, format: date-time }
+        chronoAt: { type: string, format: date-time }
+        startAt: { type: string, format: date-time }
+        debriefAt: { type: string, format: date-time }
+        endAt: { type: string, format: date-time }
+    ApprovalMode: { type: string, enum: [manual, auto] }
+    EventStatus: { type: string, enum: [draft, published, cancelled, finished] }
+    EventGroup: { type: string, enum: [draft, upcoming, past, staff] }
+    ViewerRole: { type: string, enum: [organizer, staff, player] }
+    WeaponCategory: { type: string, enum: [pistol, smg, ar, dmr, lmg, mmg, hmg, sniper] }
+    WeaponRuleInput:
+      type: object
+      required: [category, maxFps, minEngagementM]
+      properties:
+        category: { $ref: "#/components/schemas/WeaponCategory" }
+        maxFps: { type: integer, minimum: 100, maximum: 700 }
+        maxJoules:
+          description: Derived from `maxFps` and a 0.20 g BB when omitted.
+          type: number
+          format: double
+          minimum: 0.01
+          maximum: 20
+        minEngagementM: { type: integer, minimum: 0, maximum: 200 }
+        magCapacity: { type: integer, minimum: 1, maximum: 10000, description: Unlimited when omitted. }
+    WeaponRule:
+      type: object
+      required: [category, maxFps, maxJoules, minEngagementM]
+      properties:
+        category: { $ref: "#/components/schemas/WeaponCategory" }
+        maxFps: { type: integer }
+        maxJoules: { type: number, format: double }
+        minEngagementM: { type: integer }
+        magCapacity: { type: integer }
+    GrenadeKind: { type: string, enum: [grenade, launcher] }
+    GrenadeType: { type: string, enum: [spring, gas, pyro] }
+    GrenadeRule:
+      type: object
+      required: [kind, type, allowed]
+      properties:
+        kind: { $ref: "#/components/schemas/GrenadeKind" }
+        type: { $ref: "#/components/schemas/GrenadeType" }
+        allowed: { type: boolean }
+        note: { type: string, maxLength: 200 }
+    EventInput:
+      allOf:
+        - $ref: "#/components/schemas/Schedule"
+        - type: object
+          required:
+            [fieldId, fieldPartIds, title, capacity, feeCents, approvalMode, weaponRules, grenadeRules]
+          properties:
+            fieldId: { type: string, format: uuid }
+            fieldPartIds:
+              type: array
+              minItems: 1
+              maxItems: 50
+              uniqueItems: true
+              items: { type: string, format: uuid }
+            title: { type: string, minLength: 1, maxLength: 80 }
+            description: { type: string, maxLength: 4000, x-go-type-skip-optional-pointer: true }
+            capacity: { type: integer, minimum: 1, maximum: 5000 }
+            feeCents: { type: integer, minimum: 0, maximum: 50000 }
+            approvalMode: { $ref: "#/components/schemas/ApprovalMode" }
+            weaponRules:
+              description: A category without a rule is not allowed.
+              type: array
+              maxItems: 8
+              items: { $ref: "#/components/schemas/WeaponRuleInput" }
+            grenadeRules:
+              description: A kind and type without a rule is not allowed.
+              type: array
+              maxItems: 6
+              items: { $ref: "#/components/schemas/GrenadeRule" }
+    EventCancellation:
+      type: object
+      required: [reason]
+      properties:
+        reason: { type: string, minLength: 1, maxLength: 500 }
+    EventSummary:
+      allOf:
+        - $ref: "#/components/schemas/Schedule"
+        - type: object
+          required:
+            - id
+            - title
+            - date
+            - status
+            - fieldId
+            - field
+            - fieldPartIds
+            - fieldParts
+            - capacity
+            - occupiedCount
+            - pendingCount
+            - remainingCapacity
+            - feeCents
+            - approvalMode
+          properties:
+            id: { type: string, format: uuid }
+            title: { type: string }
+            date: { type: string, format: date, description: The Athens date of `arrivalAt`. }
+            status: { $ref: "#/components/schemas/EventStatus" }
+            fieldId: { type: string, format: uuid }
+            field: { $ref: "#/components/schemas/FieldSummary" }
+            fieldPartIds: { type: array, items: { type: string, format: uuid } }
+            fieldParts: { type: array, items: { $ref: "#/components/schemas/FieldPart" } }
+            capacity: { type: integer }
+            occupiedCount: { type: integer, description: Approved and checked-in registrations. }
+            pendingCount: { type: integer }
+            remainingCapacity: { type: integer }
+            feeCents: { type: integer }
+            approvalMode: { $ref: "#/components/schemas/ApprovalMode" }
+            myStatus: { $ref: "#/components/schemas/RegistrationStatus" }
+            myWaitlistPosition: { type: integer }
+    Event:
+      allOf:
+        - $ref: "#/components/schemas/EventSummary"
+        - type: object
+          required: [description, viewerRole, weaponRules, grenadeRules, announcements, createdAt]
+          properties:
+            description: { type: string }
+            organizerId: { type: string, format: uuid }
+            organizerName: { type: string }
+            viewerRole: { $ref: "#/components/schemas/ViewerRole" }
+            cancellationReason: { type: string }
+            weaponRules: { type: array, items: { $ref: "#/components/schemas/WeaponRule" } }
+            grenadeRules: { type: array, items: { $ref: "#/components/schemas/GrenadeRule" } }
+            announcements:
+              description: Newest first. Empty unless the caller organizes, staffs or is registered.
+              type: array
+              items: { $ref: "#/components/schemas/Announcement" }
+            myRegistration: { $ref: "#/components/schemas/Registration" }
+            createdAt: { type: string, format: date-time }
+    EventSummaryList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/EventSummary" } }
+        nextCursor: { type: string }
+    FieldPartBooking:
+      type: object
+      required: [eventId, title, fieldPartId, fieldPartName, arrivalAt, endAt]
+      properties:
+        eventId: { type: string, format: uuid }
+        title: { type: string, description: The title of the event. }
+        fieldPartId: { type: string, format: uuid }
+        fieldPartName: { type: string }
+        arrivalAt: { type: string, format: date-time }
+        endAt: { type: string, format: date-time }
+    FieldPartBookingList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/FieldPartBooking" } }
+    PlayerRegistration:
+      allOf:
+        - $ref: "#/components/schemas/Registration"
+        - type: object
+          required: [event]
+          properties:
+            event: { $ref: "#/components/schemas/Event" }
+    PlayerRegistrationList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/PlayerRegistration" } }
+        nextCursor: { type: string }
+    Polygon:
+      description: A GeoJSON polygon with one closed ring of at most 500 distinct `[lng, lat]` positions.
+      type: object
+      x-go-type: json.RawMessage
+      x-go-type-skip-optional-pointer: true
+      additionalProperties: false
+      required: [type, coordinates]
+      properties:
+        type: { type: string, enum: [Polygon] }
+        coordinates:
+          type: array
+          minItems: 1
+          maxItems: 1
+          items:
+            type: array
+            minItems: 4
+            maxItems: 501
+            items:
+              type: array
+              minItems: 2
+              maxItems: 2
+              items: { type: number, format: double, minimum: -180, maximum: 180 }
+    HotspotType: { type: string, enum: [play_area, parking, safe_zone, toilet, chrono, other] }
+    HotspotInput:
+      type: object
+      required: [name, type, lat, lng]
+      properties:
+        name: { type: string, maxLength: 80 }
+        type: { $ref: "#/components/schemas/HotspotType" }
+        lat: { $ref: "#/components/schemas/Latitude" }
+        lng: { $ref: "#/components/schemas/Longitude" }
+    Hotspot:
+      allOf:
+        - $ref: "#/components/schemas/HotspotInput"
+        - type: object
+          required: [id]
+          properties:
+            id: { type: string, format: uuid }
+    FieldPartInput:
+      type: object
+      required: [name]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 80 }
+        polygon: { $ref: "#/components/schemas/Polygon" }
+    FieldPart:
+      type: object
+      required: [id, name]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        polygon: { $ref: "#/components/schemas/Polygon" }
+    FieldInput:
+      type: object
+      required: [name, region, lat, lng]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 80 }
+        region: { type: string, minLength: 1, maxLength: 80 }
+        lat: { $ref: "#/components/schemas/Latitude" }
+        lng: { $ref: "#/components/schemas/Longitude" }
+        boundary: { $ref: "#/components/schemas/Polygon" }
+        parts:
+          description: Without parts, the field gets one part with its own name and boundary.
+          type: array
+          maxItems: 50
+          x-go-type-skip-optional-pointer: true
+          items: { $ref: "#/components/schemas/FieldPartInput" }
+        hotspots:
+          type: array
+          maxItems: 200
+          x-go-type-skip-optional-pointer: true
+          items: { $ref: "#/components/schemas/HotspotInput" }
+    FieldSummary:
+      type: object
+      required: [id, name, region, lat, lng]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        region: { type: string }
+        lat: { $ref: "#/components/schemas/Latitude" }
+        lng: { $ref: "#/components/schemas/Longitude" }
+        boundary: { $ref: "#/components/schemas/Polygon" }
+    Field:
+      allOf:
+        - $ref: "#/components/schemas/FieldSummary"
+        - type: object
+          required: [parts, hotspots]
+          properties:
+            ownerId: { type: string, format: uuid }
+            parts: { type: array, items: { $ref: "#/components/schemas/FieldPart" } }
+            hotspots: { type: array, items: { $ref: "#/components/schemas/Hotspot" } }
+    FieldList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/Field" } }
+        nextCursor: { type: string }
+    RegistrationStatus: { type: string, enum: [pending, approved, rejected, cancelled, checked_in] }
+    RegistrationStatusChange:
+      type: object
+      required: [status, changedAt]
+      properties:
+        status: { $ref: "#/components/schemas/RegistrationStatus" }
+        changedAt: { type: string, format: date-time }
+    Registration:
+      type: object
+      required: [id, eventId, status, statusChanges, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        eventId: { type: string, format: uuid }
+        userId: { type: string, format: uuid, description: Absent until the email has an account. }
+        email: { $ref: "#/components/schemas/Email" }
+        displayName: { type: string }
+        teamId: { type: string, format: uuid }
+        teamName: { type: string }
+        status: { $ref: "#/components/schemas/RegistrationStatus" }
+        bookingCode: { type: string, description: The player receives it once approved. }
+        waitlistPosition: { type: integer, description: Present while pending in auto mode. }
+        rejectionReason: { type: string }
+        statusChanges:
+          description: Oldest first.
+          type: array
+          items: { $ref: "#/components/schemas/RegistrationStatusChange" }
+        createdAt: { type: string, format: date-time }
+        decidedAt: { type: string, format: date-time }
+    RegistrationList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/Registration" } }
+        nextCursor: { type: string }
+    RegistrationDecision:
+      type: object
+      required: [registrationIds, status]
+      properties:
+        registrationIds:
+          type: array
+          minItems: 1
+          maxItems: 500
+          items: { type: string, format: uuid }
+        status:
+          description: "`pending` undoes a rejection."
+          type: string
+          enum: [approved, rejected, pending]
+        reason: { type: string, maxLength: 500, x-go-type-skip-optional-pointer: true }
+    FailedDecision:
+      type: object
+      required: [registrationId, code]
+      properties:
+        registrationId: { type: string, format: uuid }
+        code: { type: string, enum: [event_full, invalid_transition, not_found] }
+    RegistrationDecisionResult:
+      type: object
+      required: [updatedRegistrations, failedDecisions]
+      properties:
+        updatedRegistrations: { type: array, items: { $ref: "#/components/schemas/Registration" } }
+        failedDecisions: { type: array, items: { $ref: "#/components/schemas/FailedDecision" } }
+    Announcement:
+      type: object
+      required: [id, text, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        text: { type: string }
+        createdAt: { type: string, format: date-time }
