@@ -1,0 +1,65 @@
+// Command enedra is the production server. docs/operations.md lists its environment variables.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"enedra/server/internal/app"
+	"enedra/server/internal/clock"
+	"enedra/server/internal/config"
+	"enedra/server/internal/database"
+	"enedra/server/internal/httpapi"
+	"enedra/server/internal/mail"
+)
+
+func main() {
+	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
+	if err := runServer(logger); err != nil {
+		logger.Error("server stopped", "error", err)
+		os.Exit(1)
+	}
+}
+
+func runServer(logger *slog.Logger) (err error) {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	settings, err := config.Parse(os.Environ())
+	if err != nil {
+		return err
+	}
+	mailSender, err := mail.NewSMTPSender(settings.SMTP)
+	if err != nil {
+		return err
+	}
+	db, err := database.Open(settings.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, database.Close(db)) }()
+
+	application, err := app.New(app.Dependencies{
+		Router:     httpapi.NewRouter(logger, settings.TrustedProxies),
+		DB:         db,
+		Clock:      clock.System{},
+		Logger:     logger,
+		MailSender: mailSender,
+		JWTSecret:  []byte(settings.JWTSecret),
+	})
+	if err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", settings.HTTPAddress)
+	if err != nil {
+		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
+	}
+	logger.Info("listening", "address", listener.Addr().String())
+	return application.Run(ctx, listener)
+}

@@ -1,0 +1,78 @@
+// Package app builds the services, routes and jobs from injected dependencies and runs them.
+package app
+
+import (
+	"context"
+	"log/slog"
+	"net"
+	"slices"
+	"time"
+
+	"github.com/gofiber/fiber/v3"
+	"golang.org/x/sync/errgroup"
+	"gorm.io/gorm"
+
+	"enedra/server/internal/account"
+	"enedra/server/internal/clock"
+	"enedra/server/internal/event"
+	"enedra/server/internal/field"
+	"enedra/server/internal/httpapi"
+	"enedra/server/internal/job"
+	"enedra/server/internal/mail"
+	"enedra/server/internal/realtime"
+	"enedra/server/internal/registration"
+)
+
+const shutdownTimeout = 15 * time.Second
+
+// Dependencies holds what differs between production, development and tests.
+type Dependencies struct {
+	// Router comes from httpapi.NewRouter. Routes already on it run before the API's middleware.
+	Router     *fiber.App
+	DB         *gorm.DB
+	Clock      clock.Clock
+	Logger     *slog.Logger
+	MailSender mail.Sender
+	JWTSecret  []byte
+}
+
+// App is one replica of the server.
+type App struct {
+	Handlers     *httpapi.Handlers
+	Jobs         []job.Job
+	dependencies Dependencies
+}
+
+// New builds the services and registers their routes on dependencies.Router.
+func New(dependencies Dependencies) (*App, error) {
+	db, clock, logger := dependencies.DB, dependencies.Clock, dependencies.Logger
+	publisher := realtime.NewPublisher(db, logger)
+	registrations := registration.NewService(db, clock, publisher, logger)
+	handlers := &httpapi.Handlers{
+		DB:            db,
+		Accounts:      account.NewService(db, clock, dependencies.MailSender, publisher, dependencies.JWTSecret),
+		Fields:        field.NewService(db, clock),
+		Events:        event.NewService(db, clock, publisher, registrations),
+		Registrations: registrations,
+	}
+	if err := handlers.RegisterRoutes(dependencies.Router); err != nil {
+		return nil, err
+	}
+	jobs := slices.Concat(handlers.Accounts.ListJobs(), handlers.Events.ListJobs())
+	return &App{Handlers: handlers, Jobs: jobs, dependencies: dependencies}, nil
+}
+
+// Run serves listener and runs the jobs until ctx is cancelled, then waits for open requests.
+func (a *App) Run(ctx context.Context, listener net.Listener) error {
+	router := a.dependencies.Router
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return router.Listener(listener, fiber.ListenConfig{DisableStartupMessage: true}) })
+	group.Go(func() error { return job.RunScheduler(ctx, a.dependencies.Logger, a.Jobs) })
+	group.Go(func() error {
+		<-ctx.Done()
+		// Fiber closes listener only if it has started to serve it.
+		defer func() { _ = listener.Close() }()
+		return router.ShutdownWithTimeout(shutdownTimeout)
+	})
+	return group.Wait()
+}

@@ -1,0 +1,47 @@
+package event
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"enedra/server/internal/clock"
+	"enedra/server/internal/model"
+	"enedra/server/internal/pagination"
+)
+
+// DefaultRadiusKm is the Discover radius of a request that has a position and no radius.
+const DefaultRadiusKm = 100
+
+// DiscoverFilter narrows DiscoverEvents. A nil property matches every event.
+type DiscoverFilter struct {
+	Center   *model.Position
+	RadiusKm float64
+	// StartDate and EndDate are inclusive Athens dates. An event matches on every day that it covers.
+	StartDate *time.Time
+	EndDate   *time.Time
+	FieldID   *uuid.UUID
+}
+
+// DiscoverEvents returns the published events that have not started, soonest first.
+func (s *Service) DiscoverEvents(
+	ctx context.Context, viewer model.User, filter DiscoverFilter, page pagination.Request,
+) (pagination.Page[Summary], error) {
+	db := s.db.WithContext(ctx)
+	query := db.Table("events").Where("status = 'published' AND start_at > ?", s.clock.Now())
+	if filter.StartDate != nil {
+		query = query.Where("end_at > ?", clock.GetAthensMidnight(*filter.StartDate))
+	}
+	if filter.EndDate != nil {
+		query = query.Where("arrival_at < ?", clock.GetAthensMidnight(*filter.EndDate).AddDate(0, 0, 1))
+	}
+	if filter.FieldID != nil {
+		query = query.Where("field_id = ?", *filter.FieldID)
+	}
+	if center := filter.Center; center != nil {
+		query = query.Where("field_id IN (SELECT id FROM fields WHERE calculate_distance_km(lat, lng, ?, ?) <= ?)",
+			center.Lat, center.Lng, filter.RadiusKm)
+	}
+	return s.listSummaryPage(db, viewer, query, soonestFirst, page)
+}

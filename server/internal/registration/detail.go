@@ -1,0 +1,55 @@
+package registration
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"enedra/server/internal/apperror"
+	"enedra/server/internal/model"
+)
+
+// Detail is a registration with the related values that screens show.
+type Detail struct {
+	model.Registration
+	DisplayName      *string
+	TeamName         *string
+	WaitlistPosition *int
+	StatusChanges    []model.RegistrationStatusChange `gorm:"serializer:json"`
+}
+
+const detailColumnsSQL = `
+	registrations.*, users.display_name, teams.name AS team_name,
+	` + WaitlistPositionSQL + ` AS waitlist_position,
+	(
+		SELECT json_agg(json_build_object('Status', status, 'ChangedAt', changed_at) ORDER BY id)
+		FROM registration_status_changes WHERE registration_id = registrations.id
+	) AS status_changes`
+
+// ListDetails returns the registrations registrationIDs, oldest first.
+func ListDetails(db *gorm.DB, registrationIDs []uuid.UUID) ([]Detail, error) {
+	var details []Detail
+	err := selectDetails(db).Order("queue_number").Find(&details, "registrations.id IN ?", registrationIDs).Error
+	return details, err
+}
+
+// ListPlayerDetails returns the registrations of user for eventIDs.
+func ListPlayerDetails(db *gorm.DB, user model.User, eventIDs []uuid.UUID) ([]Detail, error) {
+	var details []Detail
+	err := selectDetails(db).
+		Find(&details, "registrations.email = ? AND registrations.event_id IN ?", user.Email, eventIDs).Error
+	return details, err
+}
+
+func findPlayerDetail(db *gorm.DB, user model.User, eventID uuid.UUID) (Detail, error) {
+	var detail Detail
+	err := selectDetails(db).
+		Take(&detail, "registrations.email = ? AND registrations.event_id = ?", user.Email, eventID).Error
+	return detail, apperror.WrapNotFound(err, "registration for event", eventID)
+}
+
+func selectDetails(db *gorm.DB) *gorm.DB {
+	return db.Table("registrations").Select(detailColumnsSQL).Joins(`
+		JOIN events ON events.id = registrations.event_id
+		LEFT JOIN users ON users.id = registrations.user_id
+		LEFT JOIN teams ON teams.id = registrations.team_id`)
+}
