@@ -1,0 +1,5 @@
+import type { discover as english } from "@/i18n/en/discover";
+
+export const discover: typeof english = {
+  emptyTitle: "Κανένα ανοιχτό παιχνίδι κοντά σου",
+};

@@ -1,0 +1,60 @@
+import type { event as english } from "@/i18n/en/event";
+
+export const event: typeof english = {
+  phases: {
+    arrivalAt: "Προσέλευση",
+    briefingAt: "Ενημέρωση",
+    chronoAt: "Χρονογράφηση",
+    startAt: "Έναρξη",
+    debriefAt: "Απολογισμός",
+    endAt: "Λήξη",
+  },
+  statuses: {
+    draft: "Πρόχειρο",
+    published: "Δημοσιευμένο",
+    cancelled: "Ακυρώθηκε",
+    finished: "Ολοκληρώθηκε",
+  },
+  registrationStatuses: {
+    pending: "Αναμένει έγκριση",
+    approved: "Εγκρίθηκε",
+    rejected: "Απορρίφθηκε",
+    cancelled: "Ακυρώθηκε",
+    checked_in: "Έγινε check-in",
+  },
+  waitlistPosition: "Αναμονή #{{position}}",
+  remainingCapacity_one: "{{count}} θέση ακόμη",
+  remainingCapacity_other: "{{count}} θέσεις ακόμη",
+  full: "Συμπληρώθηκε",
+  weaponCategories: {
+    pistol: "Πιστόλι",
+    smg: "SMG",
+    ar: "AR",
+    dmr: "DMR",
+    lmg: "LMG",
+    mmg: "MMG",
+    hmg: "HMG",
+    sniper: "Sniper",
+  },
+  grenadeKinds: {
+    grenade: "Χειροβομβίδες",
+    launcher: "Βομβιδοβόλα",
+  },
+  grenadeTypes: {
+    spring: "Ελατηρίου",
+    gas: "Αερίου",
+    pyro: "Πυροτεχνικά",
+  },
+  weaponLimits: "Όρια όπλων",
+  referenceWeight: "με μπίλιες 0.20 g",
+  grenadesAndLaunchers: "Χειροβομβίδες και βομβιδοβόλα",
+  weaponColumns: {
+    category: "Όπλο",
+    maxFps: "FPS",
+    maxJoules: "Joule",
+    minEngagementM: "Ελ. απόστ.",
+    magCapacity: "Γεμιστ.",
+  },
+  notAllowed: "Απαγορεύεται",
+  unlimited: "Χωρίς όριο",
+};

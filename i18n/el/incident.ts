@@ -1,0 +1,3 @@
+import type { incident as english } from "@/i18n/en/incident";
+
+export const incident: typeof english = {};

@@ -1,0 +1,3 @@
+export const discover = {
+  emptyTitle: "No open events near you",
+};

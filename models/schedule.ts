@@ -1,0 +1,45 @@
+import type { Schedule } from "@/api/schema";
+import { getAthensWallClock } from "@/utils/athensTime";
+
+export type SchedulePhase = keyof Schedule;
+
+export const SCHEDULE_PHASES: readonly SchedulePhase[] = [
+  "arrivalAt",
+  "briefingAt",
+  "chronoAt",
+  "startAt",
+  "debriefAt",
+  "endAt",
+];
+
+export const MAX_SCHEDULE_DAYS = 7;
+
+/** A phase whose time is invalid relative to `otherPhase`. */
+export interface ScheduleViolation {
+  phase: SchedulePhase;
+  reason: "before" | "not_after" | "too_long";
+  otherPhase: SchedulePhase;
+}
+
+/** Checks arrival ≤ briefing ≤ chrono ≤ start < debrief ≤ end and MAX_SCHEDULE_DAYS. */
+export const validateScheduleOrder = (schedule: Schedule): ScheduleViolation[] => {
+  const latestEnd = getAthensWallClock(schedule.arrivalAt).add(MAX_SCHEDULE_DAYS, "day");
+
+  return SCHEDULE_PHASES.flatMap((phase, index): ScheduleViolation[] => {
+    const otherPhase = SCHEDULE_PHASES[index - 1];
+    if (!otherPhase) {
+      return [];
+    }
+    const intervalMs = Date.parse(schedule[phase]) - Date.parse(schedule[otherPhase]);
+    if (phase === "debriefAt" && intervalMs <= 0) {
+      return [{ phase, reason: "not_after", otherPhase }];
+    }
+    if (intervalMs < 0) {
+      return [{ phase, reason: "before", otherPhase }];
+    }
+    if (phase === "endAt" && getAthensWallClock(schedule.endAt).isAfter(latestEnd)) {
+      return [{ phase, reason: "too_long", otherPhase: "arrivalAt" }];
+    }
+    return [];
+  });
+};
