@@ -42,7 +42,8 @@ paths:
       security: []
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: "#/components/schemas/PasswordCredentials" } } }
+        content:
+          { application/json: { schema: { $ref: "#/components/schemas/PasswordCredentials" } } }
       responses:
         "200":
           description: A new session.
@@ -104,7 +105,11 @@ paths:
       parameters:
         - { name: lat, in: query, schema: { $ref: "#/components/schemas/Latitude" } }
         - { name: lng, in: query, schema: { $ref: "#/components/schemas/Longitude" } }
-        - { name: radiusKm, in: query, schema: { type: number, format: double, minimum: 1, maximum: 20000 } }
+        - {
+            name: radiusKm,
+            in: query,
+            schema: { type: number, format: double, minimum: 1, maximum: 20000 },
+          }
         - { name: startDate, in: query, schema: { type: string, format: date } }
         - { name: endDate, in: query, schema: { type: string, format: date } }
         - { name: fieldId, in: query, schema: { type: string, format: uuid } }
@@ -188,14 +193,20 @@ paths:
       responses:
         "200":
           description: The bookings. `startDate` defaults to today and `endDate` to a year after `startDate`.
-          content: { application/json: { schema: { $ref: "#/components/schemas/FieldPartBookingList" } } }
+          content:
+            { application/json: { schema: { $ref: "#/components/schemas/FieldPartBookingList" } } }
         default: { $ref: "#/components/responses/Failure" }
   /me/events:
     get:
       operationId: listMyEvents
       summary: List the events that the caller organizes or staffs
       parameters:
-        - { name: group, in: query, required: true, schema: { $ref: "#/components/schemas/EventGroup" } }
+        - {
+            name: group,
+            in: query,
+            required: true,
+            schema: { $ref: "#/components/schemas/EventGroup" },
+          }
         - $ref: "#/components/parameters/Cursor"
         - $ref: "#/components/parameters/Limit"
       responses:
@@ -214,7 +225,8 @@ paths:
       responses:
         "200":
           description: One page of registrations.
-          content: { application/json: { schema: { $ref: "#/components/schemas/PlayerRegistrationList" } } }
+          content:
+            { application/json: { schema: { $ref: "#/components/schemas/PlayerRegistrationList" } } }
         default: { $ref: "#/components/responses/Failure" }
   /fields:
     post:
@@ -279,11 +291,16 @@ paths:
       summary: Approve or reject registrations, or undo rejections
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: "#/components/schemas/RegistrationDecision" } } }
+        content:
+          { application/json: { schema: { $ref: "#/components/schemas/RegistrationDecision" } } }
       responses:
         "200":
           description: Approvals go to the oldest first. When none fits, the response is 409 `event_full`.
-          content: { application/json: { schema: { $ref: "#/components/schemas/RegistrationDecisionResult" } } }
+          content:
+            {
+              application/json:
+                { schema: { $ref: "#/components/schemas/RegistrationDecisionResult" } },
+            }
         default: { $ref: "#/components/responses/Failure" }
   /registrations/{registrationId}/cancel:
     parameters: [{ $ref: "#/components/parameters/RegistrationId" }]
@@ -294,6 +311,21 @@ paths:
         "200":
           description: The cancelled registration.
           content: { application/json: { schema: { $ref: "#/components/schemas/Registration" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /share/events/{eventId}:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    get:
+      operationId: getEventSharePage
+      summary: Get the web page that opens an event in the app
+      tags: [non-json]
+      security: []
+      responses:
+        "200":
+          description: The title, date and field of the event, with a link to the app.
+          content: { text/html: { schema: { type: string } } }
+        "404":
+          description: The event is a draft, was deleted or never existed.
+          content: { text/html: { schema: { type: string } } }
         default: { $ref: "#/components/responses/Failure" }
 
 components:
@@ -354,7 +386,17 @@ components:
     User:
       type: object
       required:
-        [id, email, displayName, locale, hasPassword, notifyApprovals, notifyTeam, notifyEvents, createdAt]
+        [
+          id,
+          email,
+          displayName,
+          locale,
+          hasPassword,
+          notifyApprovals,
+          notifyTeam,
+          notifyEvents,
+          createdAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         email: { $ref: "#/components/schemas/Email" }

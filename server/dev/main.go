@@ -52,12 +52,13 @@ func runServer() (err error) {
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
 	mailSender := &consoleMailSender{}
 	dependencies := app.Dependencies{
-		Router:     httpapi.NewRouter(logger, nil),
-		DB:         db,
-		Clock:      clock.System{},
-		Logger:     logger,
-		MailSender: mailSender,
-		JWTSecret:  []byte("development-secret-of-32-or-more-bytes"),
+		Router:        httpapi.NewRouter(logger, nil),
+		DB:            db,
+		Clock:         clock.System{},
+		Logger:        logger,
+		MailSender:    mailSender,
+		WeatherSource: &test.FakeWeatherSource{Clock: clock.System{}},
+		JWTSecret:     []byte("development-secret-of-32-or-more-bytes"),
 	}
 	seeder, err := newSeeder(dependencies)
 	if err != nil {

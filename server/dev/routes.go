@@ -2,6 +2,7 @@ package main
 
 import (
 	"context"
+	"sync"
 
 	"github.com/gofiber/fiber/v3"
 )
@@ -21,11 +22,15 @@ func registerDevRoutes(router *fiber.App, mailSender *consoleMailSender, seeder 
 	routes.Get("/sign-in-code", func(c fiber.Ctx) error {
 		return c.SendString(mailSender.GetSignInCode(c.Query("email")))
 	})
+	var seedMutex sync.Mutex
 	routes.Post("/demo-tokens/:role", func(c fiber.Ctx) error {
 		email, isDemoRole := demoEmails[c.Params("role")]
 		if !isDemoRole {
 			return fiber.ErrNotFound
 		}
+		// A second code request for email would replace the code of the first.
+		seedMutex.Lock()
+		defer seedMutex.Unlock()
 		// The request timeout must not leave the demo data half loaded.
 		ctx := context.WithoutCancel(c.Context())
 		if err := seeder.loadDemoData(ctx); err != nil {

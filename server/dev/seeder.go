@@ -2,7 +2,6 @@ package main
 
 import (
 	"context"
-	"sync"
 	"time"
 
 	"github.com/samber/lo"
@@ -27,7 +26,6 @@ type seeder struct {
 	services   *httpapi.Handlers
 	clock      *test.FakeClock
 	mailSender *test.FakeMailSender
-	mutex      sync.Mutex
 }
 
 func newSeeder(dependencies app.Dependencies) (*seeder, error) {
@@ -43,8 +41,6 @@ func newSeeder(dependencies app.Dependencies) (*seeder, error) {
 
 // loadDemoData does nothing when the demo organizer exists.
 func (s *seeder) loadDemoData(ctx context.Context) error {
-	s.mutex.Lock()
-	defer s.mutex.Unlock()
 	defer func() { s.clock.Set(time.Now()) }()
 
 	var organizerCount int64

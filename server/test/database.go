@@ -62,7 +62,7 @@ func DropDatabase(name string) error {
 }
 
 // CreateMigratedDatabase returns the URL of a database that is dropped when t ends.
-func CreateMigratedDatabase(t testing.TB) string {
+func CreateMigratedDatabase(t *testing.T) string {
 	t.Helper()
 	templateName, err := getTemplateName()
 	if err != nil {

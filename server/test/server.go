@@ -26,6 +26,7 @@ type Server struct {
 	DB          *gorm.DB
 	Clock       *FakeClock
 	Mail        *FakeMailSender
+	Weather     *FakeWeatherSource
 	// Anonymous sends no bearer token.
 	Anonymous *Client
 	// Organizer owns what CreateField, CreateDraft and PublishEvent create.
@@ -38,6 +39,7 @@ func StartServer(t *testing.T) *Server {
 	t.Helper()
 	server := &Server{DatabaseURL: CreateMigratedDatabase(t), Clock: &FakeClock{}, Mail: &FakeMailSender{}}
 	server.Clock.Set(StartTime)
+	server.Weather = &FakeWeatherSource{Clock: server.Clock}
 	server.startApp(t)
 	server.Organizer = server.SignUpAs(t, "organizer@example.com", "Organizer")
 	return server
@@ -66,12 +68,13 @@ func (s *Server) startApp(t *testing.T) {
 	require.NoError(t, err)
 	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
 	application, err := app.New(app.Dependencies{
-		Router:     httpapi.NewRouter(logger, nil),
-		DB:         db,
-		Clock:      s.Clock,
-		Logger:     logger,
-		MailSender: s.Mail,
-		JWTSecret:  []byte(strings.Repeat("t", 32)),
+		Router:        httpapi.NewRouter(logger, nil),
+		DB:            db,
+		Clock:         s.Clock,
+		Logger:        logger,
+		MailSender:    s.Mail,
+		WeatherSource: s.Weather,
+		JWTSecret:     []byte(strings.Repeat("t", 32)),
 	})
 	require.NoError(t, err)
 	listener, err := net.Listen("tcp", "127.0.0.1:0")

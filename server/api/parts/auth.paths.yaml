@@ -30,7 +30,8 @@
     security: []
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: "#/components/schemas/PasswordCredentials" } } }
+      content:
+        { application/json: { schema: { $ref: "#/components/schemas/PasswordCredentials" } } }
     responses:
       "200":
         description: A new session.

@@ -32,7 +32,17 @@ Locale: { type: string, enum: [en, el] }
 User:
   type: object
   required:
-    [id, email, displayName, locale, hasPassword, notifyApprovals, notifyTeam, notifyEvents, createdAt]
+    [
+      id,
+      email,
+      displayName,
+      locale,
+      hasPassword,
+      notifyApprovals,
+      notifyTeam,
+      notifyEvents,
+      createdAt,
+    ]
   properties:
     id: { type: string, format: uuid }
     email: { $ref: "#/components/schemas/Email" }

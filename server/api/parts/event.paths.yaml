@@ -5,7 +5,11 @@
     parameters:
       - { name: lat, in: query, schema: { $ref: "#/components/schemas/Latitude" } }
       - { name: lng, in: query, schema: { $ref: "#/components/schemas/Longitude" } }
-      - { name: radiusKm, in: query, schema: { type: number, format: double, minimum: 1, maximum: 20000 } }
+      - {
+          name: radiusKm,
+          in: query,
+          schema: { type: number, format: double, minimum: 1, maximum: 20000 },
+        }
       - { name: startDate, in: query, schema: { type: string, format: date } }
       - { name: endDate, in: query, schema: { type: string, format: date } }
       - { name: fieldId, in: query, schema: { type: string, format: uuid } }
@@ -89,14 +93,20 @@
     responses:
       "200":
         description: The bookings. `startDate` defaults to today and `endDate` to a year after `startDate`.
-        content: { application/json: { schema: { $ref: "#/components/schemas/FieldPartBookingList" } } }
+        content:
+          { application/json: { schema: { $ref: "#/components/schemas/FieldPartBookingList" } } }
       default: { $ref: "#/components/responses/Failure" }
 /me/events:
   get:
     operationId: listMyEvents
     summary: List the events that the caller organizes or staffs
     parameters:
-      - { name: group, in: query, required: true, schema: { $ref: "#/components/schemas/EventGroup" } }
+      - {
+          name: group,
+          in: query,
+          required: true,
+          schema: { $ref: "#/components/schemas/EventGroup" },
+        }
       - $ref: "#/components/parameters/Cursor"
       - $ref: "#/components/parameters/Limit"
     responses:
@@ -115,5 +125,6 @@
     responses:
       "200":
         description: One page of registrations.
-        content: { application/json: { schema: { $ref: "#/components/schemas/PlayerRegistrationList" } } }
+        content:
+          { application/json: { schema: { $ref: "#/components/schemas/PlayerRegistrationList" } } }
       default: { $ref: "#/components/responses/Failure" }

@@ -27,11 +27,16 @@
     summary: Approve or reject registrations, or undo rejections
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: "#/components/schemas/RegistrationDecision" } } }
+      content:
+        { application/json: { schema: { $ref: "#/components/schemas/RegistrationDecision" } } }
     responses:
       "200":
         description: Approvals go to the oldest first. When none fits, the response is 409 `event_full`.
-        content: { application/json: { schema: { $ref: "#/components/schemas/RegistrationDecisionResult" } } }
+        content:
+          {
+            application/json:
+              { schema: { $ref: "#/components/schemas/RegistrationDecisionResult" } },
+          }
       default: { $ref: "#/components/responses/Failure" }
 /registrations/{registrationId}/cancel:
   parameters: [{ $ref: "#/components/parameters/RegistrationId" }]

@@ -17,6 +17,7 @@ import (
 	"enedra/server/internal/database"
 	"enedra/server/internal/httpapi"
 	"enedra/server/internal/mail"
+	"enedra/server/internal/weather"
 )
 
 func main() {
@@ -46,12 +47,13 @@ func runServer(logger *slog.Logger) (err error) {
 	defer func() { err = errors.Join(err, database.Close(db)) }()
 
 	application, err := app.New(app.Dependencies{
-		Router:     httpapi.NewRouter(logger, settings.TrustedProxies),
-		DB:         db,
-		Clock:      clock.System{},
-		Logger:     logger,
-		MailSender: mailSender,
-		JWTSecret:  []byte(settings.JWTSecret),
+		Router:        httpapi.NewRouter(logger, settings.TrustedProxies),
+		DB:            db,
+		Clock:         clock.System{},
+		Logger:        logger,
+		MailSender:    mailSender,
+		WeatherSource: weather.NewOpenMeteoSource(settings.WeatherAPIURL),
+		JWTSecret:     []byte(settings.JWTSecret),
 	})
 	if err != nil {
 		return err

@@ -13,14 +13,19 @@ import (
 	"gorm.io/gorm"
 
 	"enedra/server/internal/account"
+	"enedra/server/internal/checkin"
 	"enedra/server/internal/clock"
 	"enedra/server/internal/event"
 	"enedra/server/internal/field"
 	"enedra/server/internal/httpapi"
+	"enedra/server/internal/imagestore"
+	"enedra/server/internal/incident"
 	"enedra/server/internal/job"
 	"enedra/server/internal/mail"
 	"enedra/server/internal/realtime"
 	"enedra/server/internal/registration"
+	"enedra/server/internal/team"
+	"enedra/server/internal/weather"
 )
 
 const shutdownTimeout = 15 * time.Second
@@ -28,12 +33,13 @@ const shutdownTimeout = 15 * time.Second
 // Dependencies holds what differs between production, development and tests.
 type Dependencies struct {
 	// Router comes from httpapi.NewRouter. Routes already on it run before the API's middleware.
-	Router     *fiber.App
-	DB         *gorm.DB
-	Clock      clock.Clock
-	Logger     *slog.Logger
-	MailSender mail.Sender
-	JWTSecret  []byte
+	Router        *fiber.App
+	DB            *gorm.DB
+	Clock         clock.Clock
+	Logger        *slog.Logger
+	MailSender    mail.Sender
+	WeatherSource weather.Source
+	JWTSecret     []byte
 }
 
 // App is one replica of the server.
@@ -54,11 +60,16 @@ func New(dependencies Dependencies) (*App, error) {
 		Fields:        field.NewService(db, clock),
 		Events:        event.NewService(db, clock, publisher, registrations),
 		Registrations: registrations,
+		CheckIns:      checkin.NewService(db, clock, publisher, registrations),
+		Teams:         team.NewService(db, clock, publisher, registrations),
+		Incidents:     incident.NewService(db, clock),
+		Images:        imagestore.NewService(db, clock),
+		Weather:       weather.NewService(db, clock, dependencies.WeatherSource, logger),
 	}
 	if err := handlers.RegisterRoutes(dependencies.Router); err != nil {
 		return nil, err
 	}
-	jobs := slices.Concat(handlers.Accounts.ListJobs(), handlers.Events.ListJobs())
+	jobs := slices.Concat(handlers.Accounts.ListJobs(), handlers.Events.ListJobs(), handlers.Weather.ListJobs())
 	return &App{Handlers: handlers, Jobs: jobs, dependencies: dependencies}, nil
 }
 

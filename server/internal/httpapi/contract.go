@@ -3,11 +3,14 @@ package httpapi
 import (
 	"context"
 	"errors"
+	"net/url"
 	"strings"
 
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/adaptor"
+	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"enedra/server/internal/account"
 	"enedra/server/internal/apperror"
@@ -75,4 +78,9 @@ func getUser(ctx context.Context) model.User {
 func getClient(ctx context.Context) account.Client {
 	sender := ctx.Value(callerKey{}).(caller)
 	return account.Client{IPAddress: sender.ipAddress, Locale: i18n.MatchLocale(sender.acceptLanguage)}
+}
+
+// getPathID returns the path parameter name, which enforceContract has validated as a UUID.
+func getPathID(c fiber.Ctx, name string) uuid.UUID {
+	return uuid.MustParse(lo.Must(url.PathUnescape(c.Params(name))))
 }

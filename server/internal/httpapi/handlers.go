@@ -11,9 +11,14 @@ import (
 	"enedra/server/api"
 	"enedra/server/internal/account"
 	"enedra/server/internal/apperror"
+	"enedra/server/internal/checkin"
 	"enedra/server/internal/event"
 	"enedra/server/internal/field"
+	"enedra/server/internal/imagestore"
+	"enedra/server/internal/incident"
 	"enedra/server/internal/registration"
+	"enedra/server/internal/team"
+	"enedra/server/internal/weather"
 )
 
 // Handlers implements api.StrictServerInterface.
@@ -23,6 +28,11 @@ type Handlers struct {
 	Fields        *field.Service
 	Events        *event.Service
 	Registrations *registration.Service
+	CheckIns      *checkin.Service
+	Teams         *team.Service
+	Incidents     *incident.Service
+	Images        *imagestore.Service
+	Weather       *weather.Service
 }
 
 // RegisterRoutes adds every operation of openapi.yaml to router, behind authentication and validation.
@@ -37,6 +47,9 @@ func (h *Handlers) RegisterRoutes(router *fiber.App) error {
 	}
 	router.Use(h.enforceContract(specRouter))
 	api.RegisterHandlers(router, api.NewStrictHandler(h, nil))
+	h.registerShareRoutes(router)
+	h.registerImageRoutes(router)
+	h.registerWebSocketRoutes(router)
 	return nil
 }
 

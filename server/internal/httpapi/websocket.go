@@ -1,0 +1,6 @@
+package httpapi
+
+import "github.com/gofiber/fiber/v3"
+
+// TODO: implement.
+func (h *Handlers) registerWebSocketRoutes(*fiber.App) {}
