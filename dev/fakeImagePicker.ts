@@ -1,0 +1,4 @@
+import type { ImagePickerService } from "@/device/imagePicker";
+
+// TODO: implement.
+export const fakeImagePicker: ImagePickerService = {};

@@ -1,0 +1,4 @@
+import type { MapService } from "@/device/map";
+
+// TODO: implement.
+export const fakeMap: MapService = {};

@@ -1,0 +1,4 @@
+import type { ScannerService } from "@/device/scanner";
+
+// TODO: implement.
+export const fakeScanner: ScannerService = {};

@@ -1,0 +1,4 @@
+import type { NotificationService } from "@/device/notifications";
+
+// TODO: implement.
+export const notifications: NotificationService = {};

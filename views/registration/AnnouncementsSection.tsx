@@ -1,0 +1,5 @@
+import type { FC } from "react";
+import type { Event } from "@/api/schema";
+
+// TODO: implement.
+export const AnnouncementsSection: FC<{ event: Event }> = () => null;
