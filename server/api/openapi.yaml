@@ -274,15 +274,60 @@ paths:
         default: { $ref: "#/components/responses/Failure" }
     get:
       operationId: listRegistrations
-      summary: List the registrations of an event for its organizer, oldest first
+      summary: List the registrations of an event for its organizer
+      description: >-
+        Teams come in the order of their first registration, then the players without a team. Each
+        group is oldest first.
       parameters:
         - { name: status, in: query, schema: { $ref: "#/components/schemas/RegistrationStatus" } }
+        - { name: search, in: query, schema: { $ref: "#/components/schemas/RegistrationSearch" } }
         - $ref: "#/components/parameters/Cursor"
         - $ref: "#/components/parameters/Limit"
       responses:
         "200":
           description: One page of registrations.
           content: { application/json: { schema: { $ref: "#/components/schemas/RegistrationList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /events/{eventId}/registration-references:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    get:
+      operationId: listRegistrationReferences
+      summary: Identify every matching registration that the organizer can decide on
+      description: Lets a client select rows that it has not loaded. The list has no pages.
+      parameters:
+        - { name: status, in: query, schema: { $ref: "#/components/schemas/RegistrationStatus" } }
+        - { name: search, in: query, schema: { $ref: "#/components/schemas/RegistrationSearch" } }
+      responses:
+        "200":
+          description: The pending, approved and rejected registrations that match, oldest first.
+          content:
+            {
+              application/json:
+                { schema: { $ref: "#/components/schemas/RegistrationReferenceList" } },
+            }
+        default: { $ref: "#/components/responses/Failure" }
+  /events/{eventId}/registration-export:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    get:
+      operationId: exportRegistrations
+      summary: Export all registrations of an event for its organizer
+      responses:
+        "200":
+          description: Semicolon-separated UTF-8 with a BOM, in the language of Accept-Language.
+          content: { text/csv: { schema: { type: string } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /events/{eventId}/announcements:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    post:
+      operationId: createAnnouncement
+      summary: Send a message to the pending, approved and checked-in players
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/AnnouncementInput" } } }
+      responses:
+        "201":
+          description: The announcement. Repeating the latest text within 10 minutes sends nothing.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Announcement" } } }
         default: { $ref: "#/components/responses/Failure" }
   /events/{eventId}/registration-decisions:
     parameters: [{ $ref: "#/components/parameters/EventId" }]
@@ -744,12 +789,50 @@ components:
           items: { $ref: "#/components/schemas/RegistrationStatusChange" }
         createdAt: { type: string, format: date-time }
         decidedAt: { type: string, format: date-time }
+    OrganizerRegistration:
+      allOf:
+        - $ref: "#/components/schemas/Registration"
+        - type: object
+          required: [earlierCheckInCount]
+          properties:
+            avatarUrl: { $ref: "#/components/schemas/ImageUrl" }
+            earlierCheckInCount:
+              description: The player's check-ins at earlier events on the same field.
+              type: integer
+    RegistrationSearch:
+      description: Words of a name or a team, the start of an email, or a part of a booking code.
+      type: string
+      maxLength: 254
+    RegistrationStatusCounts:
+      description: The registrations that match `search`, whatever the `status` parameter.
+      type: object
+      required: [pending, approved, rejected, cancelled, checked_in]
+      properties:
+        pending: { type: integer }
+        approved: { type: integer }
+        rejected: { type: integer }
+        cancelled: { type: integer }
+        checked_in: { type: integer }
     RegistrationList:
+      type: object
+      required: [items, statusCounts]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/OrganizerRegistration" } }
+        statusCounts: { $ref: "#/components/schemas/RegistrationStatusCounts" }
+        nextCursor: { type: string }
+    RegistrationReference:
+      type: object
+      required: [id, status, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        teamId: { type: string, format: uuid }
+        status: { $ref: "#/components/schemas/RegistrationStatus" }
+        createdAt: { type: string, format: date-time }
+    RegistrationReferenceList:
       type: object
       required: [items]
       properties:
-        items: { type: array, items: { $ref: "#/components/schemas/Registration" } }
-        nextCursor: { type: string }
+        items: { type: array, items: { $ref: "#/components/schemas/RegistrationReference" } }
     RegistrationDecision:
       type: object
       required: [registrationIds, status]
@@ -776,6 +859,11 @@ components:
       properties:
         updatedRegistrations: { type: array, items: { $ref: "#/components/schemas/Registration" } }
         failedDecisions: { type: array, items: { $ref: "#/components/schemas/FailedDecision" } }
+    AnnouncementInput:
+      type: object
+      required: [text]
+      properties:
+        text: { type: string, minLength: 1, maxLength: 4000 }
     Announcement:
       type: object
       required: [id, text, createdAt]

@@ -2,6 +2,7 @@ package test
 
 import (
 	"net/http"
+	"net/url"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -63,4 +64,21 @@ func (p Player) SendCancellation(t T) Response {
 func (p Player) CancelRegistration(t T) api.Registration {
 	t.Helper()
 	return Decode[api.Registration](t, p.SendCancellation(t), http.StatusOK)
+}
+
+// RejectRegistration rejects the registration of player with reason as s.Organizer.
+func (s *Server) RejectRegistration(t T, player Player, reason string) {
+	t.Helper()
+	path := "/events/" + player.Registration.EventID.String() + "/registration-decisions"
+	decision := api.RegistrationDecision{
+		RegistrationIds: []uuid.UUID{player.Registration.ID}, Status: api.RegistrationDecisionStatusRejected, Reason: reason,
+	}
+	RequireStatus(t, s.Organizer.Post(t, path, decision), http.StatusOK)
+}
+
+// ListEventRegistrations returns one page of the registrations of event as s.Organizer.
+func (s *Server) ListEventRegistrations(t T, event api.Event, query url.Values) api.RegistrationList {
+	t.Helper()
+	response := s.Organizer.Get(t, BuildEventPath(event, "/registrations?"+query.Encode()))
+	return Decode[api.RegistrationList](t, response, http.StatusOK)
 }

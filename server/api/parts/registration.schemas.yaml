@@ -26,12 +26,50 @@ Registration:
       items: { $ref: "#/components/schemas/RegistrationStatusChange" }
     createdAt: { type: string, format: date-time }
     decidedAt: { type: string, format: date-time }
+OrganizerRegistration:
+  allOf:
+    - $ref: "#/components/schemas/Registration"
+    - type: object
+      required: [earlierCheckInCount]
+      properties:
+        avatarUrl: { $ref: "#/components/schemas/ImageUrl" }
+        earlierCheckInCount:
+          description: The player's check-ins at earlier events on the same field.
+          type: integer
+RegistrationSearch:
+  description: Words of a name or a team, the start of an email, or a part of a booking code.
+  type: string
+  maxLength: 254
+RegistrationStatusCounts:
+  description: The registrations that match `search`, whatever the `status` parameter.
+  type: object
+  required: [pending, approved, rejected, cancelled, checked_in]
+  properties:
+    pending: { type: integer }
+    approved: { type: integer }
+    rejected: { type: integer }
+    cancelled: { type: integer }
+    checked_in: { type: integer }
 RegistrationList:
+  type: object
+  required: [items, statusCounts]
+  properties:
+    items: { type: array, items: { $ref: "#/components/schemas/OrganizerRegistration" } }
+    statusCounts: { $ref: "#/components/schemas/RegistrationStatusCounts" }
+    nextCursor: { type: string }
+RegistrationReference:
+  type: object
+  required: [id, status, createdAt]
+  properties:
+    id: { type: string, format: uuid }
+    teamId: { type: string, format: uuid }
+    status: { $ref: "#/components/schemas/RegistrationStatus" }
+    createdAt: { type: string, format: date-time }
+RegistrationReferenceList:
   type: object
   required: [items]
   properties:
-    items: { type: array, items: { $ref: "#/components/schemas/Registration" } }
-    nextCursor: { type: string }
+    items: { type: array, items: { $ref: "#/components/schemas/RegistrationReference" } }
 RegistrationDecision:
   type: object
   required: [registrationIds, status]
@@ -58,6 +96,11 @@ RegistrationDecisionResult:
   properties:
     updatedRegistrations: { type: array, items: { $ref: "#/components/schemas/Registration" } }
     failedDecisions: { type: array, items: { $ref: "#/components/schemas/FailedDecision" } }
+AnnouncementInput:
+  type: object
+  required: [text]
+  properties:
+    text: { type: string, minLength: 1, maxLength: 4000 }
 Announcement:
   type: object
   required: [id, text, createdAt]

@@ -6,4 +6,5 @@ import "net/http"
 var (
 	EventFull         = Code{"event_full", http.StatusConflict}
 	InvalidTransition = Code{"invalid_transition", http.StatusConflict}
+	AnnouncementLimit = Code{"announcement_limit", http.StatusTooManyRequests}
 )

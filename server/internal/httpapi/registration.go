@@ -5,7 +5,6 @@ import (
 
 	"enedra/server/api"
 	"enedra/server/internal/model"
-	"enedra/server/internal/pagination"
 	"enedra/server/internal/registration"
 )
 
@@ -29,22 +28,6 @@ func (h *Handlers) CancelRegistration(
 	return api.CancelRegistration200JSONResponse(convertRegistrationForPlayer(detail)), nil
 }
 
-func (h *Handlers) ListRegistrations(
-	ctx context.Context, request api.ListRegistrationsRequestObject,
-) (api.ListRegistrationsResponseObject, error) {
-	pageRequest, err := pagination.ParseRequest(request.Params.Cursor, request.Params.Limit)
-	if err != nil {
-		return nil, err
-	}
-	status := (*model.RegistrationStatus)(request.Params.Status)
-	page, err := h.Registrations.ListRegistrations(ctx, getUser(ctx).ID, request.EventID, status, pageRequest)
-	if err != nil {
-		return nil, err
-	}
-	items := convertSlice(page.Items, convertRegistrationForOrganizer)
-	return api.ListRegistrations200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
-}
-
 func (h *Handlers) DecideRegistrations(
 	ctx context.Context, request api.DecideRegistrationsRequestObject,
 ) (api.DecideRegistrationsResponseObject, error) {
@@ -62,6 +45,16 @@ func (h *Handlers) DecideRegistrations(
 			return api.FailedDecision{RegistrationID: failure.RegistrationID, Code: api.FailedDecisionCode(failure.Code.Name)}
 		}),
 	}, nil
+}
+
+func (h *Handlers) CreateAnnouncement(
+	ctx context.Context, request api.CreateAnnouncementRequestObject,
+) (api.CreateAnnouncementResponseObject, error) {
+	announcement, err := h.Registrations.CreateAnnouncement(ctx, getUser(ctx).ID, request.EventID, request.Body.Text)
+	if err != nil {
+		return nil, err
+	}
+	return api.CreateAnnouncement201JSONResponse(convertAnnouncement(announcement)), nil
 }
 
 // convertRegistrationForPlayer omits the booking code until the registration is approved.

@@ -59,10 +59,7 @@ func (s *Service) DecideRegistrations(
 ) (DecisionResult, error) {
 	var result DecisionResult
 	err := s.RunWithEventLock(ctx, eventID, func(lock *EventLock) (err error) {
-		if err := RequireOrganizer(lock.Event, userID); err != nil {
-			return err
-		}
-		if err := RequirePublished(lock.Event, lock.Now); err != nil {
+		if err := lock.requireOrganizerOfPublished(userID); err != nil {
 			return err
 		}
 		result.Failed, err = lock.applyDecision(decision)

@@ -48,7 +48,11 @@ func findPlayerDetail(db *gorm.DB, user model.User, eventID uuid.UUID) (Detail, 
 }
 
 func selectDetails(db *gorm.DB) *gorm.DB {
-	return db.Table("registrations").Select(detailColumnsSQL).Joins(`
+	return joinRelatedTables(db).Select(detailColumnsSQL)
+}
+
+func joinRelatedTables(db *gorm.DB) *gorm.DB {
+	return db.Table("registrations").Joins(`
 		JOIN events ON events.id = registrations.event_id
 		LEFT JOIN users ON users.id = registrations.user_id
 		LEFT JOIN teams ON teams.id = registrations.team_id`)

@@ -63,3 +63,19 @@ func RequireOpen(event model.Event, userID uuid.UUID, now time.Time) error {
 	}
 	return nil
 }
+
+// authorizeOrganizer is RequireOrganizer for a read, which takes no lock.
+func authorizeOrganizer(db *gorm.DB, userID, eventID uuid.UUID) error {
+	event, err := FindEvent(db, eventID)
+	if err != nil {
+		return err
+	}
+	return RequireOrganizer(event, userID)
+}
+
+func (l *EventLock) requireOrganizerOfPublished(userID uuid.UUID) error {
+	if err := RequireOrganizer(l.Event, userID); err != nil {
+		return err
+	}
+	return RequirePublished(l.Event, l.Now)
+}

@@ -2,33 +2,126 @@ package registration
 
 import (
 	"context"
+	"fmt"
+	"math"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
 
+	"enedra/server/internal/apperror"
 	"enedra/server/internal/model"
 	"enedra/server/internal/pagination"
 )
 
-// ListRegistrations returns the registrations of eventID to its organizer userID, oldest first.
-// A nil status matches every status.
+// cursorFormat holds the GroupNumber and QueueNumber of the last row of the previous page.
+const cursorFormat = "%d-%d"
+
+const listItemColumnsSQL = `
+	users.avatar_image_id, numbered.group_number,
+	(
+		SELECT count(*) FROM registrations AS earlier
+		JOIN events AS earlier_event ON earlier_event.id = earlier.event_id
+		WHERE earlier.email = registrations.email AND earlier.status = 'checked_in'
+			AND earlier_event.field_id = events.field_id AND earlier_event.start_at < events.start_at
+	) AS earlier_check_in_count`
+
+const joinGroupNumbersSQL = `
+	JOIN (
+		SELECT id, CASE WHEN team_id IS NULL THEN ? ELSE min(queue_number) OVER (PARTITION BY team_id) END AS group_number
+		FROM registrations WHERE event_id = ?
+	) AS numbered ON numbered.id = registrations.id`
+
+// ListItem is a registration as the organizer sees it.
+type ListItem struct {
+	Detail
+	AvatarImageID *uuid.UUID
+	// EarlierCheckInCount counts the player's check-ins at earlier events on the same field.
+	EarlierCheckInCount int
+	// GroupNumber is the lowest QueueNumber of the player's team, or math.MaxInt64 without a team.
+	GroupNumber int64
+	QueueNumber int64
+}
+
+// ListRequest selects one page. Cursor is nil for the first page.
+type ListRequest struct {
+	Filter
+	Cursor   *string
+	PageSize int
+}
+
+// ListResult is one page of the organizer's list.
+type ListResult struct {
+	pagination.Page[ListItem]
+	// StatusCounts counts the matches of Filter.Search in every status.
+	StatusCounts map[model.RegistrationStatus]int
+}
+
+// ListRegistrations returns the registrations of eventID to its organizer userID: each team in the
+// order of its first registration, then the players without a team. Each group is oldest first.
 func (s *Service) ListRegistrations(
-	ctx context.Context, userID, eventID uuid.UUID, status *model.RegistrationStatus, page pagination.Request,
-) (pagination.Page[Detail], error) {
+	ctx context.Context, userID, eventID uuid.UUID, request ListRequest,
+) (ListResult, error) {
 	db := s.db.WithContext(ctx)
-	event, err := FindEvent(db, eventID)
+	if err := authorizeOrganizer(db, userID, eventID); err != nil {
+		return ListResult{}, err
+	}
+	page, err := findListPage(db, eventID, request)
 	if err != nil {
-		return pagination.Page[Detail]{}, err
+		return ListResult{}, err
 	}
-	if err := RequireOrganizer(event, userID); err != nil {
-		return pagination.Page[Detail]{}, err
+	statusCounts, err := countByStatus(db, eventID, request.Search)
+	return ListResult{Page: page, StatusCounts: statusCounts}, err
+}
+
+// ListDecidableRegistrations returns to the organizer userID every match of filter that a Decision
+// can change, oldest first.
+func (s *Service) ListDecidableRegistrations(
+	ctx context.Context, userID, eventID uuid.UUID, filter Filter,
+) ([]model.Registration, error) {
+	db := s.db.WithContext(ctx)
+	if err := authorizeOrganizer(db, userID, eventID); err != nil {
+		return nil, err
 	}
-	query := selectDetails(db).Where("registrations.event_id = ?", eventID)
-	if status != nil {
-		query = query.Where("registrations.status = ?", *status)
+	var registrations []model.Registration
+	err := joinRelatedTables(db).Select("registrations.*").Scopes(filter.applyConditions).
+		Where("registrations.event_id = ? AND registrations.status IN ('pending', 'approved', 'rejected')", eventID).
+		Order("queue_number").Find(&registrations).Error
+	return registrations, err
+}
+
+// orderByGroup returns a query of all registrations of eventID in the order of ListRegistrations.
+func orderByGroup(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return joinRelatedTables(db).Joins(joinGroupNumbersSQL, int64(math.MaxInt64), eventID).
+		Where("registrations.event_id = ?", eventID).Order("group_number, queue_number")
+}
+
+func findListPage(db *gorm.DB, eventID uuid.UUID, request ListRequest) (pagination.Page[ListItem], error) {
+	var page pagination.Page[ListItem]
+	query := orderByGroup(db, eventID).Select(detailColumnsSQL + "," + listItemColumnsSQL).Scopes(request.applyConditions)
+	if request.Cursor != nil {
+		var groupNumber, queueNumber int64
+		if _, err := fmt.Sscanf(*request.Cursor, cursorFormat, &groupNumber, &queueNumber); err != nil {
+			return page, apperror.NewFieldError("cursor", "invalid", nil)
+		}
+		query = query.Where("(group_number, queue_number) > (?, ?)", groupNumber, queueNumber)
 	}
-	var details []Detail
-	err = query.Scopes(page.OrderAscending("registrations.created_at", "registrations.id")).Find(&details).Error
-	return pagination.NewPage(details, page, func(detail Detail) pagination.Cursor {
-		return pagination.Cursor{Time: detail.CreatedAt, ID: detail.ID}
-	}), err
+	err := query.Limit(request.PageSize + 1).Find(&page.Items).Error
+	if len(page.Items) > request.PageSize {
+		page.Items = page.Items[:request.PageSize]
+		lastItem := page.Items[request.PageSize-1]
+		page.NextCursor = new(fmt.Sprintf(cursorFormat, lastItem.GroupNumber, lastItem.QueueNumber))
+	}
+	return page, err
+}
+
+func countByStatus(db *gorm.DB, eventID uuid.UUID, search string) (map[model.RegistrationStatus]int, error) {
+	type statusCount struct {
+		Status model.RegistrationStatus
+		Count  int
+	}
+	var rows []statusCount
+	err := joinRelatedTables(db).Select("registrations.status, count(*)").Scopes(Filter{Search: search}.applyConditions).
+		Where("registrations.event_id = ?", eventID).Group("registrations.status").Find(&rows).Error
+	return lo.SliceToMap(rows, func(row statusCount) (model.RegistrationStatus, int) { return row.Status, row.Count }), err
 }

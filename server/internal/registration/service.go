@@ -1,4 +1,4 @@
-// Package registration implements registering, deciding, cancelling and the waitlist.
+// Package registration implements registering, deciding, cancelling, the waitlist and announcements.
 package registration
 
 import (
@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"enedra/server/internal/clock"
+	"enedra/server/internal/model"
 	"enedra/server/internal/realtime"
 )
 
@@ -49,16 +50,25 @@ const selectSubscriberIDsSQL = `
 		WHERE registrations.id IN @registrationIDs
 		UNION SELECT organizer_id FROM events WHERE id = @eventID
 		UNION SELECT users.id FROM event_staff_members JOIN users USING (email) WHERE event_id = @eventID
+		UNION SELECT user_id FROM registrations
+		WHERE @hasWaitlist AND event_id = @eventID AND status = 'pending' AND queue_number > (
+			SELECT min(queue_number) FROM registrations WHERE id IN @registrationIDs AND status <> 'checked_in'
+		)
 	) subscribers WHERE user_id IS NOT NULL`
 
 // PublishChanges sends registration.updated for the changes made under lock to the players, their
-// captains, the organizer and the staff. Call it after the commit.
+// captains, the organizer, the staff and the players whose waitlist position may have moved.
+// Call it after the commit.
 func (s *Service) PublishChanges(ctx context.Context, lock *EventLock) {
 	if len(lock.changedIDs) == 0 {
 		return
 	}
 	var userIDs []uuid.UUID
-	params := map[string]any{"registrationIDs": lock.changedIDs, "eventID": lock.Event.ID}
+	params := map[string]any{
+		"registrationIDs": lock.changedIDs,
+		"eventID":         lock.Event.ID,
+		"hasWaitlist":     lock.Event.ApprovalMode == model.ApprovalAuto,
+	}
 	if err := s.db.WithContext(ctx).Raw(selectSubscriberIDsSQL, params).Pluck("user_id", &userIDs).Error; err != nil {
 		s.logger.Error("select realtime subscribers", "eventId", lock.Event.ID, "error", err)
 		return
