@@ -88,6 +88,129 @@ paths:
         "204":
           description: The password is set.
         default: { $ref: "#/components/responses/Failure" }
+  /events/{eventId}/attendees:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    get:
+      operationId: getAttendeeList
+      summary: Download the approved players and the weapon rules, for the organizer and staff
+      parameters:
+        - name: knownDigest
+          in: query
+          description: The `digest` of the list that the caller has stored.
+          schema: { type: string, maxLength: 64 }
+      responses:
+        "200":
+          description: The whole list in one response, so that it is a consistent snapshot.
+          content: { application/json: { schema: { $ref: "#/components/schemas/AttendeeList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /events/{eventId}/attendees/{registrationId}/booking-code:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+      - $ref: "#/components/parameters/RegistrationId"
+    post:
+      operationId: reissueBookingCode
+      summary: Replace a booking code and notify the player, as the organizer
+      responses:
+        "200":
+          description: The attendee with the new code.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Attendee" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /events/{eventId}/check-ins:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    post:
+      operationId: createCheckIn
+      summary: Check a player in, as the organizer or staff
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/ScanInput" } } }
+      responses:
+        "201":
+          description: >-
+            The check-in. Another scan of the same ticket gets 409 `already_checked_in` with
+            `existingCheckIn`.
+          content: { application/json: { schema: { $ref: "#/components/schemas/CheckIn" } } }
+        default: { $ref: "#/components/responses/Failure" }
+    get:
+      operationId: listCheckIns
+      summary: List check-ins, undone ones included, by ascending revision, for the organizer and staff
+      parameters:
+        - name: afterRevision
+          in: query
+          description: The `revision` of the last item that the caller has received from this list.
+          schema: { type: integer, format: int64, minimum: 0 }
+      responses:
+        "200":
+          description: Up to 100 check-ins.
+          content: { application/json: { schema: { $ref: "#/components/schemas/CheckInList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /events/{eventId}/check-ins/{checkInId}/undo:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+      - { name: checkInId, in: path, required: true, schema: { type: string, format: uuid } }
+    post:
+      operationId: undoCheckIn
+      summary: Return a checked-in registration to approved, as the organizer
+      responses:
+        "200":
+          description: The check-in with `undoneAt`.
+          content: { application/json: { schema: { $ref: "#/components/schemas/CheckIn" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /events/{eventId}/chrono-readings:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    post:
+      operationId: addChronoReading
+      summary: Add a re-test or a sidearm to the check-in of a ticket, as the organizer or staff
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/ScanInput" } } }
+      responses:
+        "201":
+          description: The check-in with all of its readings.
+          content: { application/json: { schema: { $ref: "#/components/schemas/CheckIn" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /events/{eventId}/staff:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    get:
+      operationId: listEventStaff
+      summary: List the staff of an event for its organizer, oldest first
+      responses:
+        "200":
+          description: All staff members.
+          content: { application/json: { schema: { $ref: "#/components/schemas/EventStaffList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+    post:
+      operationId: addEventStaffMember
+      summary: Name a staff member by email, as the organizer
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/EventStaffInput" } } }
+      responses:
+        "201":
+          description: The same with and without an account. Adding twice returns the existing member.
+          content: { application/json: { schema: { $ref: "#/components/schemas/EventStaffMember" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /events/{eventId}/staff/{staffMemberId}:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+      - { name: staffMemberId, in: path, required: true, schema: { type: string, format: uuid } }
+    delete:
+      operationId: removeEventStaffMember
+      summary: Remove a staff member, as the organizer
+      responses:
+        "204": { description: The member was removed. Their check-ins stay. }
+        default: { $ref: "#/components/responses/Failure" }
+  /me/check-ins:
+    get:
+      operationId: getCheckInHistory
+      summary: List the caller's check-ins, newest first
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of check-ins, with the totals of all pages.
+          content: { application/json: { schema: { $ref: "#/components/schemas/CheckInHistory" } } }
+        default: { $ref: "#/components/responses/Failure" }
   /health:
     get:
       operationId: getHealth
@@ -466,6 +589,151 @@ components:
         notifyEvents: { type: boolean }
         homeLat: { type: number, format: double, minimum: -90, maximum: 90, nullable: true }
         homeLng: { type: number, format: double, minimum: -180, maximum: 180, nullable: true }
+    Attendee:
+      type: object
+      required: [id, bookingCode]
+      properties:
+        id: { type: string, format: uuid, description: The id of the registration. }
+        bookingCode: { type: string }
+        displayName: { type: string, description: Omitted for a player without an account. }
+        email:
+          type: string
+          description: Only for the organizer, and only in place of a missing `displayName`.
+        teamName: { type: string }
+    AttendeeListEvent:
+      type: object
+      required: [id, title, status, arrivalAt, endAt, isOrganizer, weaponRules]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        status: { $ref: "#/components/schemas/EventStatus" }
+        arrivalAt: { type: string, format: date-time }
+        endAt: { type: string, format: date-time }
+        isOrganizer: { type: boolean, description: False when the caller is a staff member. }
+        weaponRules: { type: array, items: { $ref: "#/components/schemas/WeaponRule" } }
+    AttendeeList:
+      type: object
+      required: [event, digest]
+      properties:
+        event: { $ref: "#/components/schemas/AttendeeListEvent" }
+        digest: { type: string, description: A hash of `items`. A check-in does not change it. }
+        items:
+          description: Omitted when `digest` equals `knownDigest`.
+          type: array
+          items: { $ref: "#/components/schemas/Attendee" }
+    ScanInput:
+      type: object
+      required: [id, bookingCode, fps, bbWeightG, role, scannedAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the device. Repeating an upload succeeds and changes nothing.
+        bookingCode: { type: string, pattern: "^[A-HJ-NP-Z2-9]{10}$" }
+        fps: { type: integer, minimum: 50, maximum: 1000 }
+        bbWeightG:
+          description: Rounded to 2 decimals.
+          type: number
+          format: double
+          minimum: 0.12
+          maximum: 0.48
+        role: { $ref: "#/components/schemas/WeaponCategory" }
+        scannedAt: { type: string, format: date-time }
+    ChronoReading:
+      description: "`maxFps` and `maxJoules` are the limits that applied; a role that was not allowed has none."
+      type: object
+      required: [id, role, fps, bbWeightG, joules, isOverLimit, measuredAt]
+      properties:
+        id: { type: string, format: uuid }
+        role: { $ref: "#/components/schemas/WeaponCategory" }
+        fps: { type: integer }
+        bbWeightG: { type: number, format: double }
+        joules: { type: number, format: double }
+        maxFps: { type: integer }
+        maxJoules: { type: number, format: double }
+        isOverLimit: { type: boolean }
+        measuredAt: { type: string, format: date-time }
+    CheckIn:
+      description: "`role`, `fps` and `bbWeightG` are those of the scan that created it."
+      type: object
+      required:
+        - id
+        - eventId
+        - registrationId
+        - role
+        - fps
+        - bbWeightG
+        - isOverLimit
+        - readings
+        - scannedAt
+        - syncedAt
+        - revision
+      properties:
+        id: { type: string, format: uuid }
+        eventId: { type: string, format: uuid }
+        registrationId: { type: string, format: uuid }
+        role: { $ref: "#/components/schemas/WeaponCategory" }
+        fps: { type: integer }
+        bbWeightG: { type: number, format: double }
+        isOverLimit:
+          type: boolean
+          description: True when the latest reading of any role is over the limit.
+        readings:
+          description: Oldest first.
+          type: array
+          items: { $ref: "#/components/schemas/ChronoReading" }
+        scannedBy: { type: string, format: uuid, description: Omitted after that account is deleted. }
+        scannedByName: { type: string }
+        scannedAt: { type: string, format: date-time, description: The clock of the device. }
+        syncedAt: { type: string, format: date-time, description: The clock of the server. }
+        undoneAt: { type: string, format: date-time }
+        revision: { type: integer, format: int64, description: Increases with every change. }
+    CheckInList:
+      type: object
+      required: [items, hasMore]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/CheckIn" } }
+        hasMore: { type: boolean }
+    CheckInHistoryEntry:
+      allOf:
+        - $ref: "#/components/schemas/CheckIn"
+        - type: object
+          required: [eventTitle, isEventArchived, fieldName]
+          properties:
+            eventTitle: { type: string }
+            isEventArchived: { type: boolean }
+            fieldName: { type: string }
+    CheckInTotals:
+      type: object
+      required: [checkInCount, fieldCount]
+      properties:
+        checkInCount: { type: integer }
+        fieldCount: { type: integer }
+        mostFrequentRole: { $ref: "#/components/schemas/WeaponCategory" }
+    CheckInHistory:
+      type: object
+      required: [items, totals]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/CheckInHistoryEntry" } }
+        totals: { $ref: "#/components/schemas/CheckInTotals" }
+        nextCursor: { type: string }
+    EventStaffInput:
+      type: object
+      required: [email]
+      properties:
+        email: { $ref: "#/components/schemas/Email" }
+    EventStaffMember:
+      type: object
+      required: [id, email, addedAt]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        addedAt: { type: string, format: date-time }
+    EventStaffList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/EventStaffMember" } }
     Health:
       type: object
       required: [status]
@@ -483,6 +751,7 @@ components:
           description: Present with the code `booking_conflict`.
           type: array
           items: { $ref: "#/components/schemas/FieldPartBooking" }
+        existingCheckIn: { $ref: "#/components/schemas/CheckIn" }
     FieldError:
       type: object
       required: [field, message]

@@ -6,12 +6,16 @@ CREATE TABLE check_ins (
     scanned_by      uuid REFERENCES users ON DELETE SET NULL,
     scanned_at      timestamptz NOT NULL,
     synced_at       timestamptz NOT NULL,
-    undone_at       timestamptz
+    undone_at       timestamptz,
+    -- Takes a new value on every change, under the event's row lock, so the revisions of one
+    -- event increase in commit order.
+    revision        bigserial
 );
 CREATE UNIQUE INDEX check_ins_one_active ON check_ins (registration_id) WHERE undone_at IS NULL;
 CREATE INDEX ON check_ins (registration_id);
 CREATE INDEX ON check_ins (scanned_by);
 
+-- The first reading of a check-in has the id of that check-in.
 -- max_fps and max_joules are the limits that applied; both are NULL when role was not allowed.
 CREATE TABLE chrono_readings (
     id            uuid PRIMARY KEY,
@@ -23,6 +27,8 @@ CREATE TABLE chrono_readings (
     max_fps       integer,
     max_joules    numeric(4, 2),
     is_over_limit boolean NOT NULL,
-    measured_at   timestamptz NOT NULL
+    measured_at   timestamptz NOT NULL,
+    -- Orders readings with equal measured_at.
+    upload_number bigserial
 );
 CREATE INDEX ON chrono_readings (check_in_id);

@@ -15,6 +15,7 @@ Error:
       description: Present with the code `booking_conflict`.
       type: array
       items: { $ref: "#/components/schemas/FieldPartBooking" }
+    existingCheckIn: { $ref: "#/components/schemas/CheckIn" }
 FieldError:
   type: object
   required: [field, message]

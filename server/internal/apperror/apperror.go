@@ -27,6 +27,8 @@ type Error struct {
 	FieldErrors []FieldError
 	// Conflicts lists the overlapping bookings when Code is BookingConflict.
 	Conflicts []model.FieldPartBooking
+	// ExistingCheckIn is the earlier check-in of the ticket when Code is AlreadyCheckedIn.
+	ExistingCheckIn *model.CheckIn
 }
 
 // FieldError is one invalid value of a request.

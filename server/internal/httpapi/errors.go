@@ -30,6 +30,9 @@ func writeError(c fiber.Ctx, err error) error {
 	if len(appError.Conflicts) > 0 {
 		body.Conflicts = new(convertSlice(appError.Conflicts, convertBooking))
 	}
+	if appError.ExistingCheckIn != nil {
+		body.ExistingCheckIn = new(convertCheckIn(*appError.ExistingCheckIn))
+	}
 	return c.Status(appError.Code.HTTPStatus).JSON(body)
 }
 
