@@ -385,6 +385,47 @@ paths:
           description: One page of fields.
           content: { application/json: { schema: { $ref: "#/components/schemas/FieldList" } } }
         default: { $ref: "#/components/responses/Failure" }
+  /me/notifications:
+    get:
+      operationId: listMyNotifications
+      summary: List the caller's notifications, newest first, in the language of Accept-Language
+      parameters:
+        - { name: unreadOnly, in: query, schema: { type: boolean } }
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of notifications.
+          content: { application/json: { schema: { $ref: "#/components/schemas/NotificationList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /me/notifications/read:
+    post:
+      operationId: markAllNotificationsRead
+      summary: Mark every notification of the caller as read
+      responses:
+        "204": { description: No notification is unread. }
+        default: { $ref: "#/components/responses/Failure" }
+  /notifications/{notificationId}/read:
+    parameters:
+      - { name: notificationId, in: path, required: true, schema: { type: string, format: uuid } }
+    post:
+      operationId: markNotificationRead
+      summary: Mark one notification as read
+      responses:
+        "204": { description: "The notification is read. Repeating the request keeps `readAt`." }
+        default: { $ref: "#/components/responses/Failure" }
+  /ws:
+    get:
+      operationId: openWebSocket
+      summary: Open the WebSocket that reports changes
+      description: |
+        A client that cannot set the Authorization header offers two subprotocols: `bearer`, then the
+        token. The server sends each `RealtimeMessage` as a text frame and expects only pongs. Close
+        code 1008 means that the session is revoked; after any other, reconnect.
+      tags: [non-json]
+      responses:
+        "101": { description: The connection is a WebSocket. }
+        default: { $ref: "#/components/responses/Failure" }
   /events/{eventId}/registrations:
     parameters: [{ $ref: "#/components/parameters/EventId" }]
     post:
@@ -1030,6 +1071,70 @@ components:
       properties:
         items: { type: array, items: { $ref: "#/components/schemas/Field" } }
         nextCursor: { type: string }
+    NotificationKind: { type: string, enum: [approval, team_request, new_event] }
+    NotificationType:
+      type: string
+      enum:
+        - registration_approved
+        - registration_rejected
+        - registration_reopened
+        - registration_promoted
+        - registered_by_team
+        - booking_code_reissued
+        - event_changed
+        - event_cancelled
+        - event_announcement
+        - event_published
+        - team_invitation
+        - join_requested
+        - join_approved
+        - join_declined
+        - captaincy_received
+    NotificationPayload:
+      type: object
+      required: [type]
+      properties:
+        type: { $ref: "#/components/schemas/NotificationType" }
+        eventId: { type: string, format: uuid }
+        registrationId: { type: string, format: uuid }
+        teamId: { type: string, format: uuid }
+    Notification:
+      type: object
+      required: [id, userId, kind, payload, title, body, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        kind: { $ref: "#/components/schemas/NotificationKind" }
+        payload: { $ref: "#/components/schemas/NotificationPayload" }
+        title: { type: string }
+        body: { type: string }
+        createdAt: { type: string, format: date-time }
+        readAt: { type: string, format: date-time }
+    NotificationList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/Notification" } }
+        nextCursor: { type: string }
+    RealtimeMessage:
+      description: |
+        Names the data to refetch. `subscription.started` is the first message and repeats whenever
+        messages may have been missed: refetch everything.
+      type: object
+      required: [type]
+      properties:
+        type:
+          type: string
+          enum:
+            - subscription.started
+            - registration.updated
+            - event.published
+            - event.updated
+            - event.cancelled
+            - team.updated
+            - notification.created
+        eventId: { type: string, format: uuid }
+        teamId: { type: string, format: uuid }
     RegistrationStatus: { type: string, enum: [pending, approved, rejected, cancelled, checked_in] }
     RegistrationStatusChange:
       type: object

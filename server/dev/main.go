@@ -15,7 +15,6 @@ import (
 	"syscall"
 
 	"github.com/gofiber/fiber/v3/middleware/cors"
-	"gorm.io/gorm"
 
 	"enedra/server/internal/app"
 	"enedra/server/internal/clock"
@@ -43,7 +42,11 @@ func runServer() (err error) {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
-	db, err := openDatabase()
+	databaseURL, err := prepareDatabase()
+	if err != nil {
+		return err
+	}
+	db, err := database.Open(databaseURL)
 	if err != nil {
 		return err
 	}
@@ -54,6 +57,7 @@ func runServer() (err error) {
 	dependencies := app.Dependencies{
 		Router:        httpapi.NewRouter(logger, nil),
 		DB:            db,
+		DatabaseURL:   databaseURL,
 		Clock:         clock.System{},
 		Logger:        logger,
 		MailSender:    mailSender,
@@ -83,15 +87,11 @@ func runServer() (err error) {
 	return application.Run(ctx, listener)
 }
 
-func openDatabase() (*gorm.DB, error) {
+func prepareDatabase() (databaseURL string, err error) {
 	if *resetsDatabase {
 		if err := test.DropDatabase(*databaseName); err != nil {
-			return nil, err
+			return "", err
 		}
 	}
-	databaseURL, err := test.CreateDatabase(*databaseName)
-	if err != nil {
-		return nil, err
-	}
-	return database.Open(databaseURL)
+	return test.CreateDatabase(*databaseName)
 }

@@ -6,6 +6,7 @@ import (
 	"net"
 	"net/http"
 	"strings"
+	"sync"
 	"testing"
 
 	"github.com/samber/lo"
@@ -17,6 +18,7 @@ import (
 	"enedra/server/internal/database"
 	"enedra/server/internal/httpapi"
 	"enedra/server/internal/job"
+	"enedra/server/internal/notification"
 )
 
 // Server is the whole application on a loopback port, with its own database and with fakes.
@@ -31,7 +33,10 @@ type Server struct {
 	Anonymous *Client
 	// Organizer owns what CreateField, CreateDraft and PublishEvent create.
 	Organizer *Client
-	jobs      []job.Job
+	// Stop shuts the server down and waits for it. It also runs when the test ends.
+	Stop    func()
+	jobs    []job.Job
+	workers []notification.Worker
 }
 
 // StartServer starts a Server that stops when t ends.
@@ -70,6 +75,7 @@ func (s *Server) startApp(t *testing.T) {
 	application, err := app.New(app.Dependencies{
 		Router:        httpapi.NewRouter(logger, nil),
 		DB:            db,
+		DatabaseURL:   s.DatabaseURL,
 		Clock:         s.Clock,
 		Logger:        logger,
 		MailSender:    s.Mail,
@@ -80,18 +86,20 @@ func (s *Server) startApp(t *testing.T) {
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 
-	s.URL, s.DB, s.jobs = "http://"+listener.Addr().String(), db, application.Jobs
+	s.URL, s.DB = "http://"+listener.Addr().String(), db
 	// Without keep-alive, no unused connection delays the shutdown.
 	s.Anonymous = NewClient(s.URL, &http.Client{Transport: &http.Transport{DisableKeepAlives: true}})
-	// Jobs run only through RunJob, so that a test controls their timing.
-	application.Jobs = nil
+	// Jobs and workers run only on request, so that a test controls their timing.
+	s.jobs, application.Jobs = application.Jobs, nil
+	s.workers, application.Workers = application.Workers, nil
 
 	ctx, cancel := context.WithCancel(context.Background())
 	runError := make(chan error)
 	go func() { runError <- application.Run(ctx, listener) }()
-	t.Cleanup(func() {
+	s.Stop = sync.OnceFunc(func() {
 		cancel()
 		assert.NoError(t, <-runError)
 		assert.NoError(t, database.Close(db))
 	})
+	t.Cleanup(s.Stop)
 }

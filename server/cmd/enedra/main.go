@@ -49,6 +49,7 @@ func runServer(logger *slog.Logger) (err error) {
 	application, err := app.New(app.Dependencies{
 		Router:        httpapi.NewRouter(logger, settings.TrustedProxies),
 		DB:            db,
+		DatabaseURL:   settings.DatabaseURL,
 		Clock:         clock.System{},
 		Logger:        logger,
 		MailSender:    mailSender,

@@ -61,7 +61,7 @@ func (s *Service) SetPassword(ctx context.Context, client Client, principal Prin
 	if err != nil {
 		return err
 	}
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := tx.Model(&principal.User).Update("password_hash", passwordHash).Error; err != nil {
 			return err
 		}
@@ -70,6 +70,11 @@ func (s *Service) SetPassword(ctx context.Context, client Client, principal Prin
 		}
 		return tx.Delete(&model.Session{}, "user_id = ? AND id <> ?", principal.ID, principal.SessionID).Error
 	})
+	if err != nil {
+		return err
+	}
+	s.publisher.CloseRevokedSockets(ctx, principal.ID)
+	return nil
 }
 
 func validatePasswordLength(password string) error {

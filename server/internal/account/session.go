@@ -53,9 +53,13 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Principal, er
 	return principal, err
 }
 
-// SignOut revokes the session of principal.
+// SignOut revokes the session of principal and closes its sockets.
 func (s *Service) SignOut(ctx context.Context, principal Principal) error {
-	return s.db.WithContext(ctx).Delete(&model.Session{ID: principal.SessionID}).Error
+	if err := s.db.WithContext(ctx).Delete(&model.Session{ID: principal.SessionID}).Error; err != nil {
+		return err
+	}
+	s.publisher.CloseRevokedSockets(ctx, principal.ID)
+	return nil
 }
 
 func (s *Service) startSession(ctx context.Context, user model.User) (SignInResult, error) {

@@ -22,6 +22,7 @@ import (
 	"enedra/server/internal/incident"
 	"enedra/server/internal/job"
 	"enedra/server/internal/mail"
+	"enedra/server/internal/notification"
 	"enedra/server/internal/realtime"
 	"enedra/server/internal/registration"
 	"enedra/server/internal/team"
@@ -33,8 +34,10 @@ const shutdownTimeout = 15 * time.Second
 // Dependencies holds what differs between production, development and tests.
 type Dependencies struct {
 	// Router comes from httpapi.NewRouter. Routes already on it run before the API's middleware.
-	Router        *fiber.App
-	DB            *gorm.DB
+	Router *fiber.App
+	DB     *gorm.DB
+	// DatabaseURL is the address of DB. The LISTEN connection is opened outside the pool.
+	DatabaseURL   string
 	Clock         clock.Clock
 	Logger        *slog.Logger
 	MailSender    mail.Sender
@@ -46,6 +49,7 @@ type Dependencies struct {
 type App struct {
 	Handlers     *httpapi.Handlers
 	Jobs         []job.Job
+	Workers      []notification.Worker
 	dependencies Dependencies
 }
 
@@ -65,20 +69,36 @@ func New(dependencies Dependencies) (*App, error) {
 		Incidents:     incident.NewService(db, clock),
 		Images:        imagestore.NewService(db, clock),
 		Weather:       weather.NewService(db, clock, dependencies.WeatherSource, logger),
+		Notifications: notification.NewService(db, clock, dependencies.MailSender, logger),
+		Hub:           realtime.NewHub(db, dependencies.DatabaseURL, logger),
 	}
 	if err := handlers.RegisterRoutes(dependencies.Router); err != nil {
 		return nil, err
 	}
-	jobs := slices.Concat(handlers.Accounts.ListJobs(), handlers.Events.ListJobs(), handlers.Weather.ListJobs())
-	return &App{Handlers: handlers, Jobs: jobs, dependencies: dependencies}, nil
+	jobs := slices.Concat(
+		handlers.Accounts.ListJobs(),
+		handlers.Events.ListJobs(),
+		handlers.Weather.ListJobs(),
+		handlers.Notifications.ListJobs(),
+	)
+	return &App{Handlers: handlers, Jobs: jobs, Workers: handlers.Notifications.ListWorkers(), dependencies: dependencies}, nil
 }
 
-// Run serves listener and runs the jobs until ctx is cancelled, then waits for open requests.
+// Run serves listener and runs the jobs and workers until ctx is cancelled. It then closes the
+// sockets and waits for open requests.
 func (a *App) Run(ctx context.Context, listener net.Listener) error {
 	router := a.dependencies.Router
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return router.Listener(listener, fiber.ListenConfig{DisableStartupMessage: true}) })
 	group.Go(func() error { return job.RunScheduler(ctx, a.dependencies.Logger, a.Jobs) })
+	group.Go(func() error {
+		a.Handlers.Hub.Run(ctx)
+		return nil
+	})
+	group.Go(func() error {
+		notification.RunWorkers(ctx, a.Workers)
+		return nil
+	})
 	group.Go(func() error {
 		<-ctx.Done()
 		// Fiber closes listener only if it has started to serve it.

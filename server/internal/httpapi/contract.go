@@ -62,7 +62,7 @@ func (h *Handlers) enforceContract(specRouter routers.Router) fiber.Handler {
 func getBearerToken(c fiber.Ctx) string {
 	scheme, token, _ := strings.Cut(c.Get(fiber.HeaderAuthorization), " ")
 	if !strings.EqualFold(scheme, "Bearer") {
-		return ""
+		return getSubprotocolToken(c)
 	}
 	return token
 }

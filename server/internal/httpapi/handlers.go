@@ -16,6 +16,8 @@ import (
 	"enedra/server/internal/field"
 	"enedra/server/internal/imagestore"
 	"enedra/server/internal/incident"
+	"enedra/server/internal/notification"
+	"enedra/server/internal/realtime"
 	"enedra/server/internal/registration"
 	"enedra/server/internal/team"
 	"enedra/server/internal/weather"
@@ -33,6 +35,8 @@ type Handlers struct {
 	Incidents     *incident.Service
 	Images        *imagestore.Service
 	Weather       *weather.Service
+	Notifications *notification.Service
+	Hub           *realtime.Hub
 }
 
 // RegisterRoutes adds every operation of openapi.yaml to router, behind authentication and validation.

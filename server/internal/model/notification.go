@@ -28,6 +28,47 @@ const (
 	NotificationCaptaincyReceived    NotificationType = "captaincy_received"
 )
 
+// NotificationKind is the group of notification types that one toggle of a user controls.
+type NotificationKind string
+
+// The values of NotificationKind.
+const (
+	NotificationKindApproval    NotificationKind = "approval"
+	NotificationKindTeamRequest NotificationKind = "team_request"
+	NotificationKindNewEvent    NotificationKind = "new_event"
+)
+
+// NotificationKindsByType has an entry for every NotificationType.
+var NotificationKindsByType = map[NotificationType]NotificationKind{
+	NotificationRegistrationApproved: NotificationKindApproval,
+	NotificationRegistrationRejected: NotificationKindApproval,
+	NotificationRegistrationReopened: NotificationKindApproval,
+	NotificationRegistrationPromoted: NotificationKindApproval,
+	NotificationRegisteredByTeam:     NotificationKindApproval,
+	NotificationBookingCodeReissued:  NotificationKindApproval,
+	NotificationEventChanged:         NotificationKindApproval,
+	NotificationEventCancelled:       NotificationKindApproval,
+	NotificationEventAnnouncement:    NotificationKindApproval,
+	NotificationEventPublished:       NotificationKindNewEvent,
+	NotificationTeamInvitation:       NotificationKindTeamRequest,
+	NotificationJoinRequested:        NotificationKindTeamRequest,
+	NotificationJoinApproved:         NotificationKindTeamRequest,
+	NotificationJoinDeclined:         NotificationKindTeamRequest,
+	NotificationCaptaincyReceived:    NotificationKindTeamRequest,
+}
+
+// Notification is one entry in the list of one user.
+type Notification struct {
+	ID        uuid.UUID
+	UserID    uuid.UUID
+	Kind      NotificationKind
+	Payload   NotificationPayload `gorm:"serializer:json"`
+	CreatedAt time.Time
+	ReadAt    *time.Time
+	// RegistrationID is the user's registration for the event of Payload.
+	RegistrationID *uuid.UUID `gorm:"->"`
+}
+
 // NotificationPayload is the stored, language-neutral content of a notification.
 type NotificationPayload struct {
 	Type       NotificationType `json:"type"`
@@ -42,6 +83,9 @@ type NotificationPayload struct {
 	Text          string      `json:"text,omitempty"`
 	PreviousTerms *EventTerms `json:"previousTerms,omitempty"`
 	CurrentTerms  *EventTerms `json:"currentTerms,omitempty"`
+	// The worker sets FieldName and ArrivalAt from EventID.
+	FieldName string    `json:"fieldName,omitempty"`
+	ArrivalAt time.Time `json:"arrivalAt,omitzero"`
 }
 
 // NewEventPayload returns a payload of notificationType about event.
@@ -60,4 +104,12 @@ type NotificationOutboxEntry struct {
 // TableName implements GORM's schema.Tabler.
 func (NotificationOutboxEntry) TableName() string {
 	return "notification_outbox"
+}
+
+// OutgoingMail is a rendered email that the SMTP server has not yet accepted.
+type OutgoingMail struct {
+	ID        int64
+	Recipient string
+	Subject   string
+	Body      string
 }

@@ -29,6 +29,9 @@ const (
 	EventCancelled      MessageType = "event.cancelled"
 	TeamUpdated         MessageType = "team.updated"
 	NotificationCreated MessageType = "notification.created"
+	// SubscriptionStarted says that every later change will be reported, and that earlier ones may
+	// have been missed. It is the first message of a socket, and repeats after a LISTEN reconnect.
+	SubscriptionStarted MessageType = "subscription.started"
 )
 
 // Message is the JSON that an app receives. It carries ids only.
@@ -40,9 +43,11 @@ type Message struct {
 
 // envelope is the NOTIFY payload.
 type envelope struct {
-	Message     Message     `json:"message"`
+	Message     Message     `json:"message,omitzero"`
 	UserIDs     []uuid.UUID `json:"userIds,omitempty"`
 	IsBroadcast bool        `json:"isBroadcast,omitempty"`
+	// IsRevocation replaces Message: the sockets of UserIDs must check that their session exists.
+	IsRevocation bool `json:"isRevocation,omitempty"`
 }
 
 // Publisher sends messages to every replica. Call it after the commit. It logs a failure and does
@@ -67,6 +72,11 @@ func (p *Publisher) PublishToUsers(ctx context.Context, userIDs []uuid.UUID, mes
 // PublishToAll sends message to every socket.
 func (p *Publisher) PublishToAll(ctx context.Context, message Message) {
 	p.sendEnvelope(ctx, envelope{Message: message, IsBroadcast: true})
+}
+
+// CloseRevokedSockets closes, on every replica, the sockets of userID whose session row is deleted.
+func (p *Publisher) CloseRevokedSockets(ctx context.Context, userID uuid.UUID) {
+	p.sendEnvelope(ctx, envelope{UserIDs: []uuid.UUID{userID}, IsRevocation: true})
 }
 
 func (p *Publisher) sendEnvelope(ctx context.Context, envelope envelope) {
