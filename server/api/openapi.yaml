@@ -373,6 +373,29 @@ paths:
           description: The field.
           content: { application/json: { schema: { $ref: "#/components/schemas/Field" } } }
         default: { $ref: "#/components/responses/Failure" }
+    put:
+      operationId: updateField
+      summary: Replace a field of the caller
+      description: >-
+        A part with an `id` is updated, one without is added, and a stored part that is missing is
+        removed. Removing a part with an upcoming published event is 409 `field_part_has_events`.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/FieldInput" } } }
+      responses:
+        "200":
+          description: The updated field.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Field" } } }
+        default: { $ref: "#/components/responses/Failure" }
+    delete:
+      operationId: deleteField
+      summary: Delete a field of the caller with its drafts
+      description: >-
+        A field with past or cancelled events is archived. One with an upcoming published event is 409
+        `field_has_events`.
+      responses:
+        "204": { description: The field is in no list any more. }
+        default: { $ref: "#/components/responses/Failure" }
   /me/fields:
     get:
       operationId: listMyFields
@@ -976,7 +999,9 @@ components:
         items: { type: array, items: { $ref: "#/components/schemas/PlayerRegistration" } }
         nextCursor: { type: string }
     Polygon:
-      description: A GeoJSON polygon with one closed ring of at most 500 distinct `[lng, lat]` positions.
+      description: >-
+        A GeoJSON polygon with one closed ring of at most 500 distinct `[lng, lat]` positions. The ring
+        encloses an area and neither crosses nor touches itself.
       type: object
       x-go-type: json.RawMessage
       x-go-type-skip-optional-pointer: true
@@ -1017,6 +1042,7 @@ components:
       type: object
       required: [name]
       properties:
+        id: { type: string, format: uuid, description: The stored part to update. Creation ignores it. }
         name: { type: string, minLength: 1, maxLength: 80 }
         polygon: { $ref: "#/components/schemas/Polygon" }
     FieldPart:

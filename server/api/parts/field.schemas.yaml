@@ -1,5 +1,7 @@
 Polygon:
-  description: A GeoJSON polygon with one closed ring of at most 500 distinct `[lng, lat]` positions.
+  description: >-
+    A GeoJSON polygon with one closed ring of at most 500 distinct `[lng, lat]` positions. The ring
+    encloses an area and neither crosses nor touches itself.
   type: object
   x-go-type: json.RawMessage
   x-go-type-skip-optional-pointer: true
@@ -40,6 +42,7 @@ FieldPartInput:
   type: object
   required: [name]
   properties:
+    id: { type: string, format: uuid, description: The stored part to update. Creation ignores it. }
     name: { type: string, minLength: 1, maxLength: 80 }
     polygon: { $ref: "#/components/schemas/Polygon" }
 FieldPart:

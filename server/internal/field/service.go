@@ -2,6 +2,7 @@
 package field
 
 import (
+	"cmp"
 	"context"
 
 	"github.com/google/uuid"
@@ -9,6 +10,7 @@ import (
 
 	"enedra/server/internal/apperror"
 	"enedra/server/internal/clock"
+	"enedra/server/internal/database"
 	"enedra/server/internal/model"
 	"enedra/server/internal/pagination"
 )
@@ -26,16 +28,17 @@ func NewService(db *gorm.DB, clock clock.Clock) *Service {
 
 // CreateField stores field for ownerID. A field without parts gets one part, the whole field.
 func (s *Service) CreateField(ctx context.Context, ownerID uuid.UUID, field model.Field) (model.Field, error) {
+	if err := validateField(field); err != nil {
+		return model.Field{}, err
+	}
 	field.ID, field.OwnerID, field.CreatedAt = model.NewID(), &ownerID, s.clock.Now()
 	if len(field.Parts) == 0 {
 		field.Parts = []model.FieldPart{{Name: field.Name, Polygon: field.Boundary}}
 	}
 	for index := range field.Parts {
-		field.Parts[index].ID, field.Parts[index].SortIndex = model.NewID(), index
+		field.Parts[index].ID = model.NewID()
 	}
-	for index := range field.Hotspots {
-		field.Hotspots[index].ID, field.Hotspots[index].SortIndex = model.NewID(), index
-	}
+	assignChildKeys(&field)
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		return tx.Create(&field).Error
 	})
@@ -68,4 +71,29 @@ func selectFields(db *gorm.DB) *gorm.DB {
 			return parts.Where("archived_at IS NULL").Order("sort_index")
 		}).
 		Preload("Hotspots", func(hotspots *gorm.DB) *gorm.DB { return hotspots.Order("sort_index") })
+}
+
+// lockOwnedField returns the field fieldID of ownerID. Publishing an event takes the same lock, so
+// no event is published on the field until tx ends.
+func lockOwnedField(tx *gorm.DB, ownerID, fieldID uuid.UUID) (model.Field, error) {
+	var field model.Field
+	if err := selectFields(tx).Clauses(database.RowLock).Take(&field, "id = ?", fieldID).Error; err != nil {
+		return model.Field{}, apperror.WrapNotFound(err, "field", fieldID)
+	}
+	if *field.OwnerID != ownerID {
+		return model.Field{}, apperror.New(apperror.Forbidden, "user %s does not own field %s", ownerID, fieldID)
+	}
+	return field, nil
+}
+
+// assignChildKeys sets FieldID, SortIndex and any missing ID of the parts and hotspots of field.
+func assignChildKeys(field *model.Field) {
+	for index := range field.Parts {
+		part := &field.Parts[index]
+		part.ID, part.FieldID, part.SortIndex = cmp.Or(part.ID, model.NewID()), field.ID, index
+	}
+	for index := range field.Hotspots {
+		hotspot := &field.Hotspots[index]
+		hotspot.ID, hotspot.FieldID, hotspot.SortIndex = model.NewID(), field.ID, index
+	}
 }

@@ -3,6 +3,8 @@ package httpapi
 import (
 	"context"
 
+	"github.com/samber/lo"
+
 	"enedra/server/api"
 	"enedra/server/internal/model"
 	"enedra/server/internal/pagination"
@@ -28,6 +30,22 @@ func (h *Handlers) GetField(
 	return api.GetField200JSONResponse(convertField(field)), nil
 }
 
+func (h *Handlers) UpdateField(
+	ctx context.Context, request api.UpdateFieldRequestObject,
+) (api.UpdateFieldResponseObject, error) {
+	field, err := h.Fields.UpdateField(ctx, getUser(ctx).ID, request.FieldID, convertFieldInput(*request.Body))
+	if err != nil {
+		return nil, err
+	}
+	return api.UpdateField200JSONResponse(convertField(field)), nil
+}
+
+func (h *Handlers) DeleteField(
+	ctx context.Context, request api.DeleteFieldRequestObject,
+) (api.DeleteFieldResponseObject, error) {
+	return api.DeleteField204Response{}, h.Fields.DeleteField(ctx, getUser(ctx).ID, request.FieldID)
+}
+
 func (h *Handlers) ListMyFields(
 	ctx context.Context, request api.ListMyFieldsRequestObject,
 ) (api.ListMyFieldsResponseObject, error) {
@@ -50,7 +68,7 @@ func convertFieldInput(input api.FieldInput) model.Field {
 		Lng:      input.Lng,
 		Boundary: input.Boundary,
 		Parts: convertSlice(input.Parts, func(part api.FieldPartInput) model.FieldPart {
-			return model.FieldPart{Name: part.Name, Polygon: part.Polygon}
+			return model.FieldPart{ID: lo.FromPtr(part.ID), Name: part.Name, Polygon: part.Polygon}
 		}),
 		Hotspots: convertSlice(input.Hotspots, func(hotspot api.HotspotInput) model.Hotspot {
 			return model.Hotspot{Name: hotspot.Name, Type: string(hotspot.Type), Lat: hotspot.Lat, Lng: hotspot.Lng}
