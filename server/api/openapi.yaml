@@ -408,6 +408,159 @@ paths:
           description: One page of fields.
           content: { application/json: { schema: { $ref: "#/components/schemas/FieldList" } } }
         default: { $ref: "#/components/responses/Failure" }
+  /teams/{teamId}/logo:
+    parameters:
+      - $ref: "#/components/parameters/TeamId"
+    put:
+      operationId: uploadTeamLogo
+      summary: Replace the logo of a team
+      tags: [non-json]
+      requestBody:
+        required: true
+        content:
+          multipart/form-data: { schema: { $ref: "#/components/schemas/ImageUpload" } }
+      responses:
+        "200":
+          description: The team.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/Team" } }
+        default: { $ref: "#/components/responses/Failure" }
+    delete:
+      operationId: deleteTeamLogo
+      summary: Remove the logo of a team
+      responses:
+        "200":
+          description: The team.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/Team" } }
+        default: { $ref: "#/components/responses/Failure" }
+  /me/avatar:
+    put:
+      operationId: uploadAvatar
+      summary: Replace the caller's avatar
+      tags: [non-json]
+      requestBody:
+        required: true
+        content:
+          multipart/form-data: { schema: { $ref: "#/components/schemas/ImageUpload" } }
+      responses:
+        "200":
+          description: The user.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/User" } }
+        default: { $ref: "#/components/responses/Failure" }
+    delete:
+      operationId: deleteAvatar
+      summary: Remove the caller's avatar
+      responses:
+        "200":
+          description: The user.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/User" } }
+        default: { $ref: "#/components/responses/Failure" }
+  /images/{imageId}:
+    parameters:
+      - { name: imageId, in: path, required: true, schema: { type: string, format: uuid } }
+    get:
+      operationId: getImage
+      summary: Get a logo or an avatar
+      tags: [non-json]
+      security: []
+      responses:
+        "200":
+          description: The image. Its content never changes, so it may be cached for a year.
+          content:
+            image/jpeg: { schema: { type: string, format: binary } }
+            image/png: { schema: { type: string, format: binary } }
+        default: { $ref: "#/components/responses/Failure" }
+  /teams/{teamId}/incidents:
+    parameters:
+      - $ref: "#/components/parameters/TeamId"
+    get:
+      operationId: listTeamIncidents
+      summary: List the incidents of a team for its captain, latest first
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of incidents.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/IncidentList" } }
+        default: { $ref: "#/components/responses/Failure" }
+    post:
+      operationId: createTeamIncident
+      summary: Record a team incident
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: "#/components/schemas/IncidentInput" } }
+      responses:
+        "201":
+          description: The incident.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/Incident" } }
+        default: { $ref: "#/components/responses/Failure" }
+  /events/{eventId}/incidents:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+    get:
+      operationId: listEventIncidents
+      summary: List the organizer's own and the linked team incidents of an event, latest first
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of incidents.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/IncidentList" } }
+        default: { $ref: "#/components/responses/Failure" }
+    post:
+      operationId: createEventIncident
+      summary: Record an incident that only the organizer can read
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: "#/components/schemas/IncidentInput" } }
+      responses:
+        "201":
+          description: The incident.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/Incident" } }
+        default: { $ref: "#/components/responses/Failure" }
+  /incidents/{incidentId}:
+    parameters:
+      - { name: incidentId, in: path, required: true, schema: { type: string, format: uuid } }
+    get:
+      operationId: getIncident
+      summary: Get an incident
+      responses:
+        "200":
+          description: The incident.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/Incident" } }
+        default: { $ref: "#/components/responses/Failure" }
+    put:
+      operationId: updateIncident
+      summary: Replace an incident
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: "#/components/schemas/IncidentInput" } }
+      responses:
+        "200":
+          description: The updated incident.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/Incident" } }
+        default: { $ref: "#/components/responses/Failure" }
+    delete:
+      operationId: deleteIncident
+      summary: Delete an incident
+      responses:
+        "204":
+          description: The incident is deleted.
+        default: { $ref: "#/components/responses/Failure" }
   /me/notifications:
     get:
       operationId: listMyNotifications
@@ -558,6 +711,212 @@ paths:
         "404":
           description: The event is a draft, was deleted or never existed.
           content: { text/html: { schema: { type: string } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /teams:
+    get:
+      operationId: listTeams
+      summary: List teams, newest first
+      parameters:
+        - { name: search, in: query, schema: { type: string, maxLength: 80 } }
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of the teams whose name has every word of `search`, in any case or accents.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/TeamSummaryList" } }
+        default: { $ref: "#/components/responses/Failure" }
+    post:
+      operationId: createTeam
+      summary: Create a team with the caller as its captain
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: "#/components/schemas/TeamInput" } }
+      responses:
+        "201":
+          description: The team.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/Team" } }
+        default: { $ref: "#/components/responses/Failure" }
+  /me/teams:
+    get:
+      operationId: listMyTeams
+      summary: List the teams that the caller is in, is invited to or asked to join
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of teams, newest first.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/TeamSummaryList" } }
+        default: { $ref: "#/components/responses/Failure" }
+  /teams/{teamId}:
+    parameters:
+      - $ref: "#/components/parameters/TeamId"
+    get:
+      operationId: getTeam
+      summary: Get a team
+      responses:
+        "200":
+          description: The team.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/Team" } }
+        default: { $ref: "#/components/responses/Failure" }
+    put:
+      operationId: updateTeam
+      summary: Replace the name, description and links of a team
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: "#/components/schemas/TeamInput" } }
+      responses:
+        "200":
+          description: The updated team.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/Team" } }
+        default: { $ref: "#/components/responses/Failure" }
+    delete:
+      operationId: deleteTeam
+      summary: Delete a team, or archive it when others have history with it
+      responses:
+        "204":
+          description: The team has left every list. Its registrations stay valid.
+        default: { $ref: "#/components/responses/Failure" }
+  /teams/{teamId}/join:
+    parameters:
+      - $ref: "#/components/parameters/TeamId"
+    post:
+      operationId: joinTeam
+      summary: Accept the caller's invitation, or ask to join when there is none
+      responses:
+        "200":
+          description: The team, whose `viewerRole` states the result.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/Team" } }
+        default: { $ref: "#/components/responses/Failure" }
+  /teams/{teamId}/leave:
+    parameters:
+      - $ref: "#/components/parameters/TeamId"
+    post:
+      operationId: leaveTeam
+      summary: Leave a team, decline its invitation or withdraw a join request
+      responses:
+        "204":
+          description: Declining also cancels the upcoming registrations that the team made for the caller.
+        default: { $ref: "#/components/responses/Failure" }
+  /teams/{teamId}/join-requests/{joinRequestId}/decision:
+    parameters:
+      - $ref: "#/components/parameters/TeamId"
+      - { name: joinRequestId, in: path, required: true, schema: { type: string, format: uuid } }
+    post:
+      operationId: decideJoinRequest
+      summary: Approve or decline a join request
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: "#/components/schemas/JoinRequestDecision" } }
+      responses:
+        "204":
+          description: The request has the given status.
+        default: { $ref: "#/components/responses/Failure" }
+  /teams/{teamId}/members:
+    parameters:
+      - $ref: "#/components/parameters/TeamId"
+    post:
+      operationId: inviteTeamMember
+      summary: Invite one email
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: "#/components/schemas/TeamInvitation" } }
+      responses:
+        "201":
+          description: The member, which is the same with and without an account. Inviting twice returns the existing one.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/TeamMember" } }
+        default: { $ref: "#/components/responses/Failure" }
+  /teams/{teamId}/invitations:
+    parameters:
+      - $ref: "#/components/parameters/TeamId"
+    post:
+      operationId: inviteTeamMembers
+      summary: Invite a list of emails, all or none
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: "#/components/schemas/TeamInvitationBatch" } }
+      responses:
+        "200":
+          description: The new and the existing members.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/TeamInvitationResult" } }
+        default: { $ref: "#/components/responses/Failure" }
+  /teams/{teamId}/members/{memberId}:
+    parameters:
+      - $ref: "#/components/parameters/TeamId"
+      - { name: memberId, in: path, required: true, schema: { type: string, format: uuid } }
+    delete:
+      operationId: removeTeamMember
+      summary: Remove a member or withdraw an invitation
+      responses:
+        "204":
+          description: Withdrawing also cancels the upcoming registrations that the team made for the invitee.
+        default: { $ref: "#/components/responses/Failure" }
+  /teams/{teamId}/captain:
+    parameters:
+      - $ref: "#/components/parameters/TeamId"
+    put:
+      operationId: transferCaptaincy
+      summary: Make an active member the captain
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: "#/components/schemas/CaptaincyTransfer" } }
+      responses:
+        "204":
+          description: The caller is now a member.
+        default: { $ref: "#/components/responses/Failure" }
+  /teams/{teamId}/events:
+    parameters:
+      - $ref: "#/components/parameters/TeamId"
+    get:
+      operationId: listTeamEvents
+      summary: List for its captain the events that a team registered for, latest first
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of events.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/TeamEventList" } }
+        default: { $ref: "#/components/responses/Failure" }
+  /events/{eventId}/team-registrations:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+    get:
+      operationId: listTeamRosters
+      summary: List the teams that the caller captains, with each member's registration
+      responses:
+        "200":
+          description: One roster per team.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/TeamRosterList" } }
+        default: { $ref: "#/components/responses/Failure" }
+    post:
+      operationId: registerTeam
+      summary: Register members of a team in one transaction, in the order of memberIds
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: "#/components/schemas/TeamRegistrationInput" } }
+      responses:
+        "201":
+          description: The created registrations and the skipped members.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/TeamRegistrationResult" } }
         default: { $ref: "#/components/responses/Failure" }
 
 components:
@@ -1097,6 +1456,50 @@ components:
       properties:
         items: { type: array, items: { $ref: "#/components/schemas/Field" } }
         nextCursor: { type: string }
+    ImageUpload:
+      type: object
+      required: [image]
+      properties:
+        image:
+          description: A JPEG, PNG or WebP file of at most 8 MiB and 50 megapixels.
+          type: string
+          format: binary
+    IncidentSeverity: { type: string, enum: [low, medium, high] }
+    IncidentVisibility: { type: string, enum: [team, organizer] }
+    IncidentInput:
+      type: object
+      required: [occurredAt, severity, text]
+      properties:
+        occurredAt: { type: string, format: date-time }
+        severity: { $ref: "#/components/schemas/IncidentSeverity" }
+        text: { type: string, minLength: 1, maxLength: 4000 }
+        eventId:
+          description: Shares a team incident with the organizer. An organizer incident ignores it.
+          type: string
+          format: uuid
+    Incident:
+      type: object
+      required: [id, occurredAt, severity, text, visibility, isEditable, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        eventId: { type: string, format: uuid }
+        eventTitle: { type: string }
+        teamId: { type: string, format: uuid }
+        teamName: { type: string }
+        authorId: { type: string, format: uuid }
+        authorName: { type: string }
+        occurredAt: { type: string, format: date-time }
+        severity: { $ref: "#/components/schemas/IncidentSeverity" }
+        text: { type: string }
+        visibility: { $ref: "#/components/schemas/IncidentVisibility" }
+        isEditable: { type: boolean, description: Whether the caller may change or delete it. }
+        createdAt: { type: string, format: date-time }
+    IncidentList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/Incident" } }
+        nextCursor: { type: string }
     NotificationKind: { type: string, enum: [approval, team_request, new_event] }
     NotificationType:
       type: string
@@ -1271,3 +1674,185 @@ components:
         id: { type: string, format: uuid }
         text: { type: string }
         createdAt: { type: string, format: date-time }
+    TeamLinkType: { type: string, enum: [facebook, instagram, youtube, web] }
+    TeamLink:
+      type: object
+      required: [type, url]
+      properties:
+        type: { $ref: "#/components/schemas/TeamLinkType" }
+        url: { type: string, minLength: 1, maxLength: 500, description: An http or https URL. }
+    TeamInput:
+      type: object
+      required: [name]
+      properties:
+        name: { type: string, minLength: 3, maxLength: 40 }
+        description: { type: string, maxLength: 4000, x-go-type-skip-optional-pointer: true }
+        links:
+          description: At most one link of each type.
+          type: array
+          maxItems: 4
+          items: { $ref: "#/components/schemas/TeamLink" }
+          x-go-type-skip-optional-pointer: true
+    TeamViewerRole: { type: string, enum: [captain, member, invitee, requester, none] }
+    TeamSummary:
+      type: object
+      required: [id, name, captainId, captainName, memberCount, joinRequestCount, viewerRole, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        logoUrl: { $ref: "#/components/schemas/ImageUrl" }
+        captainId: { type: string, format: uuid }
+        captainName: { type: string }
+        memberCount: { type: integer, description: Includes invitees only for the captain. }
+        joinRequestCount: { type: integer, description: Pending requests; 0 except for the captain. }
+        viewerRole: { $ref: "#/components/schemas/TeamViewerRole" }
+        createdAt: { type: string, format: date-time }
+    TeamSummaryList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/TeamSummary" } }
+        nextCursor: { type: string }
+    Team:
+      allOf:
+        - $ref: "#/components/schemas/TeamSummary"
+        - type: object
+          required: [description, links, members, joinRequests]
+          properties:
+            description: { type: string }
+            links: { type: array, items: { $ref: "#/components/schemas/TeamLink" } }
+            members:
+              description: All for the captain, the active ones for a member, the captain for others.
+              type: array
+              items: { $ref: "#/components/schemas/TeamMember" }
+            joinRequests:
+              description: The 100 oldest pending requests. Empty except for the captain.
+              type: array
+              items: { $ref: "#/components/schemas/JoinRequest" }
+    TeamMemberStatus: { type: string, enum: [pending_signup, active] }
+    TeamMemberRole: { type: string, enum: [captain, member] }
+    TeamMember:
+      description: "`userId`, `displayName` and `avatarUrl` are absent until the member is active."
+      type: object
+      required: [id, teamId, status, role, addedAt]
+      properties:
+        id: { type: string, format: uuid }
+        teamId: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        displayName: { type: string }
+        avatarUrl: { $ref: "#/components/schemas/ImageUrl" }
+        email: { type: string, description: Present only for the captain who typed it. }
+        status: { $ref: "#/components/schemas/TeamMemberStatus" }
+        role: { $ref: "#/components/schemas/TeamMemberRole" }
+        addedAt: { type: string, format: date-time }
+    TeamInvitation:
+      type: object
+      required: [email]
+      properties:
+        email: { $ref: "#/components/schemas/Email" }
+    TeamInvitationBatch:
+      type: object
+      required: [emails]
+      properties:
+        emails:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items: { $ref: "#/components/schemas/Email" }
+    TeamInvitationResult:
+      type: object
+      required: [invitedMembers, existingMembers]
+      properties:
+        invitedMembers: { type: array, items: { $ref: "#/components/schemas/TeamMember" } }
+        existingMembers: { type: array, items: { $ref: "#/components/schemas/TeamMember" } }
+    CaptaincyTransfer:
+      type: object
+      required: [memberId]
+      properties:
+        memberId: { type: string, format: uuid }
+    JoinRequest:
+      type: object
+      required: [id, teamId, userId, displayName, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        teamId: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        displayName: { type: string }
+        avatarUrl: { $ref: "#/components/schemas/ImageUrl" }
+        createdAt: { type: string, format: date-time }
+    JoinRequestDecision:
+      type: object
+      required: [status]
+      properties:
+        status: { type: string, enum: [approved, declined] }
+    TeamEvent:
+      type: object
+      required: [id, title, status, arrivalAt, occupiedCount, pendingCount]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        status: { $ref: "#/components/schemas/EventStatus" }
+        arrivalAt: { type: string, format: date-time }
+        occupiedCount: { type: integer, description: The team's approved and checked-in registrations. }
+        pendingCount: { type: integer, description: The team's pending registrations. }
+    TeamEventList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/TeamEvent" } }
+        nextCursor: { type: string }
+    TeamRegistration:
+      description: What a captain may read of a registration that the team made.
+      type: object
+      required: [id, memberId, status]
+      properties:
+        id: { type: string, format: uuid }
+        memberId: { type: string, format: uuid }
+        status: { $ref: "#/components/schemas/RegistrationStatus" }
+        waitlistPosition: { type: integer }
+    TeamRosterMember:
+      allOf:
+        - $ref: "#/components/schemas/TeamMember"
+        - type: object
+          required: [isRegisteredSeparately]
+          properties:
+            registration: { $ref: "#/components/schemas/TeamRegistration" }
+            isRegisteredSeparately:
+              description: The member registered alone or with another team. False for an invitee.
+              type: boolean
+    TeamRoster:
+      type: object
+      required: [team, members]
+      properties:
+        team: { $ref: "#/components/schemas/TeamSummary" }
+        members: { type: array, items: { $ref: "#/components/schemas/TeamRosterMember" } }
+    TeamRosterList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/TeamRoster" } }
+    TeamRegistrationInput:
+      type: object
+      required: [teamId, memberIds]
+      properties:
+        teamId: { type: string, format: uuid }
+        memberIds:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items: { type: string, format: uuid }
+    SkippedTeamMember:
+      type: object
+      required: [memberId]
+      properties:
+        memberId: { type: string, format: uuid }
+        reason:
+          description: Absent for an invitee.
+          type: string
+          enum: [already_registered, rejected, not_member]
+    TeamRegistrationResult:
+      type: object
+      required: [createdRegistrations, skippedMembers]
+      properties:
+        createdRegistrations: { type: array, items: { $ref: "#/components/schemas/TeamRegistration" } }
+        skippedMembers: { type: array, items: { $ref: "#/components/schemas/SkippedTeamMember" } }

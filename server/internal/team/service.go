@@ -1,13 +1,15 @@
+// Package team implements teams, their members and join requests, and team registration.
 package team
 
 import (
+	"gorm.io/gorm"
+
 	"enedra/server/internal/clock"
 	"enedra/server/internal/realtime"
 	"enedra/server/internal/registration"
-	"gorm.io/gorm"
 )
 
-// TODO: implement.
+// Service implements the team operations.
 type Service struct {
 	db            *gorm.DB
 	clock         clock.Clock
