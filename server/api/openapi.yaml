@@ -221,6 +221,27 @@ paths:
           description: The server is ready.
           content: { application/json: { schema: { $ref: "#/components/schemas/Health" } } }
         default: { $ref: "#/components/responses/Failure" }
+  /discover/fields:
+    get:
+      operationId: listDiscoverFields
+      summary: List the fields of the events that `GET /events` returns for the same filter
+      parameters:
+        - { name: lat, in: query, schema: { $ref: "#/components/schemas/Latitude" } }
+        - { name: lng, in: query, schema: { $ref: "#/components/schemas/Longitude" } }
+        - {
+            name: radiusKm,
+            in: query,
+            schema: { type: number, format: double, minimum: 1, maximum: 20000 },
+          }
+        - { name: startDate, in: query, schema: { type: string, format: date } }
+        - { name: endDate, in: query, schema: { type: string, format: date } }
+        - { name: fieldId, in: query, schema: { type: string, format: uuid } }
+      responses:
+        "200":
+          description: Every matching field, by name. The list has no pages, because the map clusters all of it.
+          content:
+            { application/json: { schema: { $ref: "#/components/schemas/DiscoverFieldList" } } }
+        default: { $ref: "#/components/responses/Failure" }
   /events:
     get:
       operationId: listEvents
@@ -918,6 +939,16 @@ paths:
           content:
             application/json: { schema: { $ref: "#/components/schemas/TeamRegistrationResult" } }
         default: { $ref: "#/components/responses/Failure" }
+  /fields/{fieldId}/weather:
+    parameters: [{ $ref: "#/components/parameters/FieldId" }]
+    get:
+      operationId: getFieldWeather
+      summary: Get the forecast and the fire danger estimate of a field
+      responses:
+        "200":
+          description: The forecast, older than an hour only while the source fails. Without one, the answer is 503 `weather_unavailable`.
+          content: { application/json: { schema: { $ref: "#/components/schemas/FieldWeather" } } }
+        default: { $ref: "#/components/responses/Failure" }
 
 components:
   securitySchemes:
@@ -1185,6 +1216,21 @@ components:
     Latitude: { type: number, format: double, minimum: -90, maximum: 90 }
     Longitude: { type: number, format: double, minimum: -180, maximum: 180 }
     ImageUrl: { type: string, description: "A path on this server, such as `/images/{imageId}`." }
+    DiscoverField:
+      type: object
+      required: [id, name, region, lat, lng, eventCount]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        region: { type: string }
+        lat: { $ref: "#/components/schemas/Latitude" }
+        lng: { $ref: "#/components/schemas/Longitude" }
+        eventCount: { type: integer, minimum: 1, description: The events that match the filter. }
+    DiscoverFieldList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/DiscoverField" } }
     Schedule:
       description: "arrival ≤ briefing ≤ chrono ≤ start < debrief ≤ end, within 7 days."
       type: object
@@ -1856,3 +1902,55 @@ components:
       properties:
         createdRegistrations: { type: array, items: { $ref: "#/components/schemas/TeamRegistration" } }
         skippedMembers: { type: array, items: { $ref: "#/components/schemas/SkippedTeamMember" } }
+    WeatherCondition:
+      type: string
+      enum: [clear, partly_cloudy, overcast, fog, drizzle, rain, snow, thunderstorm, unknown]
+    FireDangerBand: { type: string, enum: [low, moderate, high, very_high] }
+    FireDanger:
+      description: An estimate. It is omitted when one of its inputs is missing.
+      type: object
+      required: [score, band]
+      properties:
+        score: { type: integer, minimum: 0, maximum: 100 }
+        band: { $ref: "#/components/schemas/FireDangerBand" }
+    WeatherPoint:
+      description: The weather at one time. A value that the source lacks is omitted.
+      type: object
+      required: [time, condition, isNight]
+      properties:
+        time: { type: string, format: date-time }
+        condition: { $ref: "#/components/schemas/WeatherCondition" }
+        isNight: { type: boolean }
+        temperatureC: { type: number, format: double }
+        humidityPercent: { type: number, format: double }
+        windKmh: { type: number, format: double }
+        rainProbabilityPercent: { type: number, format: double }
+    WeatherDay:
+      description: The weather of one Athens date. `fireDanger` is that of its worst remaining hour.
+      type: object
+      required: [date, condition]
+      properties:
+        date: { type: string, format: date }
+        condition: { $ref: "#/components/schemas/WeatherCondition" }
+        minTemperatureC: { type: number, format: double }
+        maxTemperatureC: { type: number, format: double }
+        rainProbabilityPercent: { type: number, format: double }
+        fireDanger: { $ref: "#/components/schemas/FireDanger" }
+    FieldWeather:
+      type: object
+      required: [fetchedAt, current, hours, days]
+      properties:
+        fetchedAt: { type: string, format: date-time }
+        current: { $ref: "#/components/schemas/WeatherPoint" }
+        recentRainMm: { type: number, format: double, description: The rain of the last 72 hours. }
+        fireDanger: { $ref: "#/components/schemas/FireDanger" }
+        hours:
+          description: From the current hour.
+          type: array
+          maxItems: 24
+          items: { $ref: "#/components/schemas/WeatherPoint" }
+        days:
+          description: From today.
+          type: array
+          maxItems: 10
+          items: { $ref: "#/components/schemas/WeatherDay" }

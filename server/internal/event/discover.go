@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"enedra/server/internal/clock"
 	"enedra/server/internal/model"
@@ -14,7 +15,7 @@ import (
 // DefaultRadiusKm is the Discover radius of a request that has a position and no radius.
 const DefaultRadiusKm = 100
 
-// DiscoverFilter narrows DiscoverEvents. A nil property matches every event.
+// DiscoverFilter narrows DiscoverEvents and DiscoverFields. A nil property matches every event.
 type DiscoverFilter struct {
 	Center   *model.Position
 	RadiusKm float64
@@ -24,11 +25,37 @@ type DiscoverFilter struct {
 	FieldID   *uuid.UUID
 }
 
+// DiscoverField is a field with the number of its events that match a DiscoverFilter.
+type DiscoverField struct {
+	ID         uuid.UUID
+	Name       string
+	Region     string
+	Lat        float64
+	Lng        float64
+	EventCount int
+}
+
 // DiscoverEvents returns the published events that have not started, soonest first.
 func (s *Service) DiscoverEvents(
 	ctx context.Context, viewer model.User, filter DiscoverFilter, page pagination.Request,
 ) (pagination.Page[Summary], error) {
 	db := s.db.WithContext(ctx)
+	return s.listSummaryPage(db, viewer, s.selectOpenEvents(db, filter), soonestFirst, page)
+}
+
+// DiscoverFields returns the fields of the events on every page of DiscoverEvents, by name.
+func (s *Service) DiscoverFields(ctx context.Context, filter DiscoverFilter) ([]DiscoverField, error) {
+	db := s.db.WithContext(ctx)
+	countsQuery := s.selectOpenEvents(db, filter).Select("field_id, count(*) AS event_count").Group("field_id")
+	var fields []DiscoverField
+	err := db.Raw(`
+		SELECT id, name, region, lat, lng, event_count
+		FROM (?) AS counts JOIN fields ON fields.id = field_id
+		ORDER BY name, id`, countsQuery).Find(&fields).Error
+	return fields, err
+}
+
+func (s *Service) selectOpenEvents(db *gorm.DB, filter DiscoverFilter) *gorm.DB {
 	query := db.Table("events").Where("status = 'published' AND start_at > ?", s.clock.Now())
 	if filter.StartDate != nil {
 		query = query.Where("end_at > ?", clock.GetAthensMidnight(*filter.StartDate))
@@ -43,5 +70,5 @@ func (s *Service) DiscoverEvents(
 		query = query.Where("field_id IN (SELECT id FROM fields WHERE calculate_distance_km(lat, lng, ?, ?) <= ?)",
 			center.Lat, center.Lng, filter.RadiusKm)
 	}
-	return s.listSummaryPage(db, viewer, query, soonestFirst, page)
+	return query
 }
