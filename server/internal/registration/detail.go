@@ -25,6 +25,11 @@ const detailColumnsSQL = `
 		FROM registration_status_changes WHERE registration_id = registrations.id
 	) AS status_changes`
 
+const detailJoinsSQL = `
+	JOIN events ON events.id = registrations.event_id
+	LEFT JOIN users ON users.id = registrations.user_id
+	LEFT JOIN teams ON teams.id = registrations.team_id`
+
 // ListDetails returns the registrations registrationIDs, oldest first.
 func ListDetails(db *gorm.DB, registrationIDs []uuid.UUID) ([]Detail, error) {
 	var details []Detail
@@ -48,12 +53,5 @@ func findPlayerDetail(db *gorm.DB, user model.User, eventID uuid.UUID) (Detail, 
 }
 
 func selectDetails(db *gorm.DB) *gorm.DB {
-	return joinRelatedTables(db).Select(detailColumnsSQL)
-}
-
-func joinRelatedTables(db *gorm.DB) *gorm.DB {
-	return db.Table("registrations").Joins(`
-		JOIN events ON events.id = registrations.event_id
-		LEFT JOIN users ON users.id = registrations.user_id
-		LEFT JOIN teams ON teams.id = registrations.team_id`)
+	return db.Table("registrations").Select(detailColumnsSQL).Joins(detailJoinsSQL)
 }

@@ -42,7 +42,8 @@ func (s *Service) ExportRegistrations(
 		return nil, err
 	}
 	var items []ListItem
-	if err := orderByGroup(db, eventID).Select(exportColumnsSQL).Find(&items).Error; err != nil {
+	err := queryEventRegistrations(db, eventID).Select(exportColumnsSQL).Order(listOrderSQL).Find(&items).Error
+	if err != nil {
 		return nil, err
 	}
 	records := [][]string{lo.Map(csvColumnNames, func(name string, _ int) string {

@@ -36,7 +36,7 @@ type Filter struct {
 	Search string
 }
 
-// applyConditions is a GORM scope for a query of joinRelatedTables.
+// applyConditions is a GORM scope for queryEventRegistrations.
 func (f Filter) applyConditions(query *gorm.DB) *gorm.DB {
 	if f.Status != nil {
 		query = query.Where("registrations.status = ?", *f.Status)

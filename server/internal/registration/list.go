@@ -14,11 +14,14 @@ import (
 	"enedra/server/internal/pagination"
 )
 
-// cursorFormat holds the GroupNumber and QueueNumber of the last row of the previous page.
-const cursorFormat = "%d-%d"
+const (
+	listOrderSQL = "group_number, queue_number"
+	// cursorFormat holds the values of listOrderSQL for the last row of the previous page.
+	cursorFormat = "%d-%d"
+)
 
 const listItemColumnsSQL = `
-	users.avatar_image_id, numbered.group_number,
+	users.avatar_image_id,
 	(
 		SELECT count(*) FROM registrations AS earlier
 		JOIN events AS earlier_event ON earlier_event.id = earlier.event_id
@@ -26,11 +29,12 @@ const listItemColumnsSQL = `
 			AND earlier_event.field_id = events.field_id AND earlier_event.start_at < events.start_at
 	) AS earlier_check_in_count`
 
-const joinGroupNumbersSQL = `
-	JOIN (
-		SELECT id, CASE WHEN team_id IS NULL THEN ? ELSE min(queue_number) OVER (PARTITION BY team_id) END AS group_number
-		FROM registrations WHERE event_id = ?
-	) AS numbered ON numbered.id = registrations.id`
+// numberedRegistrationsSQL replaces the table. Joined to it, the window would be computed once per
+// row while the planner's statistics underestimate a new event.
+const numberedRegistrationsSQL = `(
+	SELECT *, CASE WHEN team_id IS NULL THEN ? ELSE min(queue_number) OVER (PARTITION BY team_id) END group_number
+	FROM registrations WHERE event_id = ?
+) AS registrations`
 
 // ListItem is a registration as the organizer sees it.
 type ListItem struct {
@@ -84,27 +88,27 @@ func (s *Service) ListDecidableRegistrations(
 		return nil, err
 	}
 	var registrations []model.Registration
-	err := joinRelatedTables(db).Select("registrations.*").Scopes(filter.applyConditions).
-		Where("registrations.event_id = ? AND registrations.status IN ('pending', 'approved', 'rejected')", eventID).
+	err := queryEventRegistrations(db, eventID).Select("registrations.*").Scopes(filter.applyConditions).
+		Where("registrations.status IN ('pending', 'approved', 'rejected')").
 		Order("queue_number").Find(&registrations).Error
 	return registrations, err
 }
 
-// orderByGroup returns a query of all registrations of eventID in the order of ListRegistrations.
-func orderByGroup(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
-	return joinRelatedTables(db).Joins(joinGroupNumbersSQL, int64(math.MaxInt64), eventID).
-		Where("registrations.event_id = ?", eventID).Order("group_number, queue_number")
+// queryEventRegistrations returns a query of the registrations of eventID with detailJoinsSQL.
+func queryEventRegistrations(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return db.Table(numberedRegistrationsSQL, int64(math.MaxInt64), eventID).Joins(detailJoinsSQL)
 }
 
 func findListPage(db *gorm.DB, eventID uuid.UUID, request ListRequest) (pagination.Page[ListItem], error) {
 	var page pagination.Page[ListItem]
-	query := orderByGroup(db, eventID).Select(detailColumnsSQL + "," + listItemColumnsSQL).Scopes(request.applyConditions)
+	query := queryEventRegistrations(db, eventID).Select(detailColumnsSQL + "," + listItemColumnsSQL).
+		Scopes(request.applyConditions).Order(listOrderSQL)
 	if request.Cursor != nil {
 		var groupNumber, queueNumber int64
 		if _, err := fmt.Sscanf(*request.Cursor, cursorFormat, &groupNumber, &queueNumber); err != nil {
 			return page, apperror.NewFieldError("cursor", "invalid", nil)
 		}
-		query = query.Where("(group_number, queue_number) > (?, ?)", groupNumber, queueNumber)
+		query = query.Where("("+listOrderSQL+") > (?, ?)", groupNumber, queueNumber)
 	}
 	err := query.Limit(request.PageSize + 1).Find(&page.Items).Error
 	if len(page.Items) > request.PageSize {
@@ -121,7 +125,7 @@ func countByStatus(db *gorm.DB, eventID uuid.UUID, search string) (map[model.Reg
 		Count  int
 	}
 	var rows []statusCount
-	err := joinRelatedTables(db).Select("registrations.status, count(*)").Scopes(Filter{Search: search}.applyConditions).
-		Where("registrations.event_id = ?", eventID).Group("registrations.status").Find(&rows).Error
+	err := queryEventRegistrations(db, eventID).Select("registrations.status, count(*)").
+		Scopes(Filter{Search: search}.applyConditions).Group("registrations.status").Find(&rows).Error
 	return lo.SliceToMap(rows, func(row statusCount) (model.RegistrationStatus, int) { return row.Status, row.Count }), err
 }
