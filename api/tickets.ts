@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import type { QueryState } from "@/components";
 import { hasErrorCode } from "@/models/errors";
-import { useTicketStore } from "@/stores/tickets";
+import { replaceStoredRegistrations, useTicketStore } from "@/stores/tickets";
 import { sendRequest } from "./client";
 import { useEvent } from "./events";
 import type { Event, PlayerRegistration } from "./schema";
@@ -19,27 +19,28 @@ const fetchRegistrations = async (
 };
 
 /** Returns the stored registrations of the account and syncs them with the server. */
-export const useMyRegistrations = (): QueryState<PlayerRegistration[]> => {
+export const useMyRegistrations = (): QueryState<PlayerRegistration[]> & { isSyncing: boolean } => {
   const { registrations, syncedAt } = useTicketStore();
-  const { error, refetch } = useQuery({
+  const { error, refetch, isFetching, isPending } = useQuery({
     queryKey: ["registrations", "mine"],
     queryFn: async ({ signal }) => {
-      const latestFirst = await fetchRegistrations(
+      const fetchedRegistrations = await fetchRegistrations(
         new Date(Date.now() - ENDED_TICKET_RETENTION_MS).toISOString(),
       );
       // A sign-out or a newer sync aborts this one.
       if (!signal.aborted) {
-        useTicketStore.setState({ registrations: latestFirst.reverse(), syncedAt: Date.now() });
+        replaceStoredRegistrations(fetchedRegistrations);
       }
       return null;
     },
   });
-  return { data: registrations ?? undefined, dataUpdatedAt: syncedAt, error, refetch };
+  const isSyncing = isPending || isFetching;
+  return { data: registrations ?? undefined, dataUpdatedAt: syncedAt, error, refetch, isSyncing };
 };
 
-/** Returns the event from its query or from the ticket store, whichever is newer. */
+/** Returns the event from its query or, while that loads or fails, a newer one from the wallet. */
 export const useEventWithOfflineCopy = (eventId: string): QueryState<Event> => {
-  const { data, dataUpdatedAt, error, refetch } = useEvent(eventId);
+  const { data, dataUpdatedAt, error, refetch, isFetchedAfterMount } = useEvent(eventId);
   const { registrations, syncedAt } = useTicketStore();
   const storedEvent = registrations?.find(
     (registration) => registration.eventId === eventId,
@@ -48,7 +49,9 @@ export const useEventWithOfflineCopy = (eventId: string): QueryState<Event> => {
   if (hasErrorCode(error, "not_found")) {
     return { data: undefined, dataUpdatedAt, error, refetch };
   }
-  return storedEvent && syncedAt > dataUpdatedAt
+  // The stored copy may be compacted, so it never replaces a current response.
+  const isQueryCurrent = isFetchedAfterMount && !error;
+  return storedEvent && !isQueryCurrent && syncedAt > dataUpdatedAt
     ? { data: storedEvent, dataUpdatedAt: syncedAt, error, refetch }
     : { data, dataUpdatedAt, error, refetch };
 };

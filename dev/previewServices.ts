@@ -54,6 +54,8 @@ export const previewServices: DeviceServices = {
   scanner: fakeScanner,
   map: fakeMap,
   subscribeToConnectivity,
+  // A browser cannot change the brightness.
+  keepScreenBright: () => () => undefined,
   addToCalendar: (entry: CalendarEntry) =>
     downloadFile("calendar-entry.json", JSON.stringify(entry)),
   shareText: (text) => downloadFile("shared-text.txt", text),

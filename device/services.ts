@@ -46,6 +46,8 @@ export interface DeviceServices {
   map: MapService;
   /** Returns the function that removes `listener`. */
   subscribeToConnectivity: (listener: (isOnline: boolean) => void) => () => void;
+  /** Sets full brightness and keeps the screen on until the returned function is called. */
+  keepScreenBright: () => () => void;
   addToCalendar: (entry: CalendarEntry) => Promise<void>;
   shareText: (text: string) => Promise<void>;
   shareFile: (file: SharedFile) => Promise<void>;

@@ -20,6 +20,7 @@ export const createFakeServices = () => ({
   notifications: createFakeNotifications(),
   imagePicker: createFakeImagePicker(),
   subscribeToConnectivity: () => jest.fn(),
+  keepScreenBright: jest.fn(() => jest.fn()),
   addToCalendar: jest.fn().mockResolvedValue(undefined),
   shareText: jest.fn().mockResolvedValue(undefined),
   shareFile: jest.fn().mockResolvedValue(undefined),

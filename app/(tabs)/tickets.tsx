@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/views/root/NotFoundScreen";
+export { TicketsScreen as default } from "@/views/tickets/TicketsScreen";

@@ -1,6 +1,7 @@
 import { Linking } from "react-native";
 import type { DeviceServices } from "@/device/services";
 import { getApiUrl } from "./apiUrl";
+import { keepScreenBright } from "./brightness";
 import { addToCalendar } from "./calendar";
 import { subscribeToConnectivity } from "./connectivity";
 import { imagePicker } from "./imagePicker";
@@ -20,6 +21,7 @@ export const phoneServices: DeviceServices = {
   scanner,
   map,
   subscribeToConnectivity,
+  keepScreenBright,
   addToCalendar,
   shareText,
   shareFile,

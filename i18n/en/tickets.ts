@@ -1,1 +1,32 @@
-export const tickets = {};
+export const tickets = {
+  title: "My tickets",
+  upcoming: "Upcoming",
+  history: "History",
+  groups: {
+    going: "Going",
+    waiting: "Waiting",
+    notGoing: "Not going",
+    finished: "Finished",
+  },
+  empty: "No tickets yet",
+  emptyHint: "Register for a game. Once you're approved, your ticket is saved here.",
+  arrival: "{{day}} · arrive {{time}}",
+  show: "Show ticket",
+  sentAge: "Sent {{age}}",
+  eventFull: "Event is full",
+  eventCancelled: "Event cancelled",
+  ticket: "Ticket",
+  qrCode: "Ticket QR code",
+  copyCode: "Copy booking code {{code}}",
+  chrono: "Chrono",
+  fee: "Fee",
+  worksOffline: "Works without a signal",
+  scheduleAndRules: "Schedule and rules",
+  invalid: {
+    pending: "Your QR code appears once you're approved",
+    rejected: "The organizer rejected your registration",
+    cancelled: "This registration was cancelled",
+    event_cancelled: "This event was cancelled",
+    event_finished: "This event has finished",
+  },
+};

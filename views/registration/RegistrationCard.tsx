@@ -1,5 +1,95 @@
-import type { FC } from "react";
-import type { Event } from "@/api/schema";
+import History from "lucide-react-native/icons/history";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import type { Event, Registration } from "@/api/schema";
+import { Card, Row, Sheet, Text, TextButton, spacing } from "@/components";
+import { getEventStatus } from "@/models/event";
+import { getDisplayStatus, isRegistrationOpen } from "@/models/registration";
+import { formatTime } from "@/utils/athensTime";
+import { useNow } from "@/utils/useNow";
+import { RegistrationBadge } from "@/views/event/RegistrationBadge";
+import { CancelRegistrationSheet } from "./CancelRegistrationSheet";
+import { OverlapWarning } from "./OverlapWarning";
+import { StatusHistory } from "./StatusHistory";
+import { StatusTracker } from "./StatusTracker";
 
-// TODO: implement.
-export const RegistrationCard: FC<{ event: Event }> = () => null;
+interface StatusCardProps {
+  event: Event;
+  registration: Registration;
+  now: number;
+}
+
+const StatusCard = ({ event, registration, now }: StatusCardProps): ReactElement => {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<"history" | "cancel" | null>(null);
+
+  const status = getDisplayStatus(registration);
+  const isPublished = getEventStatus(event, now) === "published";
+  const isOpen = isRegistrationOpen(event, now);
+  const hasNextAction = status === "cancelled" ? isOpen : isPublished;
+  const closeSheet = (): void => setOpenSheet(null);
+
+  return (
+    <Card style={styles.card}>
+      <Row wrap gap="sm" justify="space-between" aria-live="polite">
+        <Text variant="rowTitle" role="heading">
+          {isPublished ? t(`registration.headings.${status}`) : t("registration.yourRegistration")}
+        </Text>
+        <RegistrationBadge {...registration} />
+      </Row>
+      {isPublished && <StatusTracker registration={registration} />}
+      {registration.rejectionReason && (
+        <Text selectable>{t("registration.quote", { text: registration.rejectionReason })}</Text>
+      )}
+      {hasNextAction && (
+        <Text variant="caption">
+          {t(`registration.nextActions.${status}`, { time: formatTime(event.arrivalAt) })}
+        </Text>
+      )}
+      <Row wrap justify="space-between" style={styles.actions}>
+        <TextButton
+          icon={History}
+          title={t("registration.history")}
+          onPress={() => setOpenSheet("history")}
+        />
+        {/* The footer offers the cancellation until the ticket takes its position there. */}
+        {status === "approved" && isOpen && (
+          <TextButton
+            color="error"
+            title={t("registration.cancel")}
+            onPress={() => setOpenSheet("cancel")}
+          />
+        )}
+      </Row>
+      {openSheet === "history" && (
+        <Sheet title={t("registration.history")} onClose={closeSheet}>
+          <StatusHistory registration={registration} />
+        </Sheet>
+      )}
+      {openSheet === "cancel" && (
+        <CancelRegistrationSheet event={event} registration={registration} onClose={closeSheet} />
+      )}
+    </Card>
+  );
+};
+
+/** The viewer's registration for `event`, and a warning about their other games at that time. */
+export const RegistrationCard = ({ event }: { event: Event }): ReactElement => {
+  const now = useNow();
+  const registration = event.myRegistration;
+
+  return (
+    <>
+      {registration && <StatusCard event={event} registration={registration} now={now} />}
+      {isRegistrationOpen(event, now) && registration?.status !== "rejected" && (
+        <OverlapWarning event={event} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: 2 },
+  actions: { columnGap: spacing.md, marginTop: -spacing.sm },
+});
