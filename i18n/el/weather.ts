@@ -1,3 +1,50 @@
 import type { weather as english } from "@/i18n/en/weather";
 
-export const weather: typeof english = {};
+export const weather: typeof english = {
+  conditions: {
+    clear: "Αίθριος",
+    partly_cloudy: "Λίγα σύννεφα",
+    overcast: "Συννεφιά",
+    fog: "Ομίχλη",
+    drizzle: "Ψιχάλες",
+    rain: "Βροχή",
+    snow: "Χιόνι",
+    thunderstorm: "Καταιγίδα",
+    unknown: "Καιρός",
+  },
+  wind: "Άνεμος {{speed}} km/h",
+  humidity: "υγρασία {{percent}}",
+  rainProbability: "{{percent}} βροχή",
+  now: "Τώρα",
+  hourlyForecast: "Επόμενες 24 ώρες",
+  dailyForecast: "Επόμενες 10 ημέρες",
+  updated: "Ενημερώθηκε {{age}}",
+  unavailable: "Ο καιρός δεν είναι διαθέσιμος",
+  credit: "Δεδομένα καιρού: Open-Meteo.com",
+  shortCredit: "Εκτίμηση · Open‑Meteo",
+  fireDanger: "Κίνδυνος πυρκαγιάς",
+  bands: {
+    low: "Χαμηλός",
+    moderate: "Μέτριος",
+    high: "Υψηλός",
+    very_high: "Πολύ υψηλός",
+    unavailable: "Μη διαθέσιμος",
+  },
+  bandSummaries: {
+    low: "Χαμηλός κίνδυνος πυρκαγιάς",
+    moderate: "Μέτριος κίνδυνος πυρκαγιάς",
+    high: "Υψηλός κίνδυνος πυρκαγιάς",
+    very_high: "Πολύ υψηλός κίνδυνος πυρκαγιάς",
+    unavailable: "Άγνωστος κίνδυνος πυρκαγιάς",
+  },
+  recentRain: "{{amount}} mm βροχής τις τελευταίες 72 ώρες.",
+  estimateHint:
+    "Δική μας εκτίμηση. Την πρόσβαση την ορίζει ο ημερήσιος χάρτης της Πολιτικής Προστασίας.",
+  civilProtectionMap: "Δες τον ημερήσιο χάρτη",
+  gameDay: "Καιρός ημέρας",
+  tooEarly: "Είναι νωρίς ακόμα",
+  availableFrom: "Πρόγνωση από {{date}}",
+  pyrotechnicsTitle: "Πυροτεχνικά με υψηλό κίνδυνο πυρκαγιάς",
+  pyrotechnicsMessage:
+    "Το παιχνίδι επιτρέπει πυροτεχνικά και εκτιμάμε υψηλό ή μεγαλύτερο κίνδυνο στις {{date}}. Δες πρώτα τον ημερήσιο χάρτη της Πολιτικής Προστασίας.",
+};
