@@ -1,13 +1,44 @@
-import { type UseInfiniteQueryResult, useInfiniteQuery } from "@tanstack/react-query";
+import {
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+  useInfiniteQuery,
+  useQuery,
+} from "@tanstack/react-query";
+import type { DiscoverParams } from "@/models/discoverFilters";
 import { sendRequest } from "./client";
-import { cursorPagination, flattenPages } from "./queryClient";
-import type { EventSummary } from "./schema";
+import { cursorPagination, flattenPages, queryClient } from "./queryClient";
+import type { DiscoverField, EventSummary } from "./schema";
 
-export const useDiscoverEvents = (): UseInfiniteQueryResult<EventSummary[]> =>
+const DISCOVER_KEY = ["events", "discover"] as const;
+
+/** Query keys omit the position, so a player who travels without signal keeps the cached results. */
+const omitPosition = (params: DiscoverParams): DiscoverParams => ({
+  ...params,
+  lat: undefined,
+  lng: undefined,
+});
+
+/** Must follow each change of the position. It also restarts a first request that is still open. */
+export const refetchDiscoverQueries = async (): Promise<void> => {
+  await queryClient.cancelQueries({ queryKey: DISCOVER_KEY });
+  await queryClient.invalidateQueries({ queryKey: DISCOVER_KEY });
+};
+
+export const useDiscoverEvents = (params: DiscoverParams): UseInfiniteQueryResult<EventSummary[]> =>
   useInfiniteQuery({
-    queryKey: ["events", "discover"],
+    queryKey: [...DISCOVER_KEY, "list", omitPosition(params)],
     queryFn: ({ pageParam: cursor }) =>
-      sendRequest((client) => client.GET("/events", { params: { query: { cursor, limit: 20 } } })),
+      sendRequest((client) =>
+        client.GET("/events", { params: { query: { ...params, cursor, limit: 20 } } }),
+      ),
     ...cursorPagination,
     select: flattenPages,
+  });
+
+export const useDiscoverFields = (params: DiscoverParams): UseQueryResult<DiscoverField[]> =>
+  useQuery({
+    queryKey: [...DISCOVER_KEY, "fields", omitPosition(params)],
+    queryFn: () =>
+      sendRequest((client) => client.GET("/discover/fields", { params: { query: params } })),
+    select: (list) => list.items,
   });

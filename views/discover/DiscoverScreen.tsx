@@ -1,24 +1,43 @@
-import Radar from "lucide-react-native/icons/radar";
-import type { ReactElement } from "react";
+import List from "lucide-react-native/icons/list";
+import MapIcon from "lucide-react-native/icons/map";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDiscoverEvents } from "@/api/discover";
-import { EmptyState, QueryList, Screen } from "@/components";
-import { DayHeader } from "@/views/event/DayHeader";
-import { EventRow } from "@/views/event/EventRow";
+import { Screen, SegmentedControl } from "@/components";
+import { NotificationBell } from "@/views/notifications/NotificationBell";
+import { DiscoverList } from "./DiscoverList";
+import { DiscoverMap } from "./DiscoverMap";
+import { FilterBar } from "./FilterBar";
+import { SearchAreaCaption } from "./SearchAreaCaption";
+import { useDiscoverSearch } from "./useDiscoverSearch";
+import { usePhoneLocationSync } from "./usePhoneLocation";
 
 export const DiscoverScreen = (): ReactElement => {
   const { t } = useTranslation();
-  const eventsQuery = useDiscoverEvents();
+  const search = useDiscoverSearch();
+  usePhoneLocationSync();
+  const [viewMode, setViewMode] = useState<"list" | "map">("list");
 
   return (
-    <Screen kind="tab" title={t("common.tabs.discover")}>
-      <QueryList
-        query={eventsQuery}
-        getGroupKey={(event) => event.date}
-        renderGroupHeader={(event) => <DayHeader date={event.date} />}
-        renderItem={(event) => <EventRow event={event} />}
-        emptyState={<EmptyState icon={Radar} title={t("discover.emptyTitle")} />}
-      />
+    <Screen
+      kind="tab"
+      title={t("common.tabs.discover")}
+      subtitle={<SearchAreaCaption search={search} />}
+      actions={
+        <>
+          <SegmentedControl
+            segments={[
+              { value: "list", title: t("discover.list"), icon: List },
+              { value: "map", title: t("discover.map"), icon: MapIcon },
+            ]}
+            value={viewMode}
+            onChange={setViewMode}
+          />
+          <NotificationBell />
+        </>
+      }
+    >
+      <FilterBar search={search} />
+      {viewMode === "list" ? <DiscoverList search={search} /> : <DiscoverMap search={search} />}
     </Screen>
   );
 };

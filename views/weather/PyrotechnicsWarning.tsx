@@ -14,7 +14,9 @@ export const PyrotechnicsWarning = ({ event }: { event: Event }): ReactElement |
   const { t } = useTranslation();
   const { formatShortDate } = useFormatter();
   const weather = useEventWeather(event);
-  const allowsPyrotechnics = event.grenadeRules.some((rule) => rule.type === "pyro" && rule.allowed);
+  const allowsPyrotechnics = event.grenadeRules.some(
+    (rule) => rule.type === "pyro" && rule.allowed,
+  );
   const dangerousDay = weather.status === "available" && weather.days.find(hasHighFireDanger);
 
   if (!allowsPyrotechnics || !dangerousDay) {

@@ -1,5 +1,5 @@
-import CloudOff from "lucide-react-native/icons/cloud-off";
 import Clock from "lucide-react-native/icons/clock";
+import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useFieldWeather } from "@/api/weather";

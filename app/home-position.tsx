@@ -1,0 +1,1 @@
+export { HomePositionScreen as default } from "@/views/discover/HomePositionScreen";
