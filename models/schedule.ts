@@ -14,6 +14,24 @@ export const SCHEDULE_PHASES: readonly SchedulePhase[] = [
 
 export const MAX_SCHEDULE_DAYS = 7;
 
+/** The half-open range for which an event books its field parts. */
+export type TimeRange = Pick<Schedule, "arrivalAt" | "endAt">;
+
+export const mapPhases = <Value>(
+  getValue: (phase: SchedulePhase) => Value,
+): Record<SchedulePhase, Value> => ({
+  arrivalAt: getValue("arrivalAt"),
+  briefingAt: getValue("briefingAt"),
+  chronoAt: getValue("chronoAt"),
+  startAt: getValue("startAt"),
+  debriefAt: getValue("debriefAt"),
+  endAt: getValue("endAt"),
+});
+
+/** Returns the minutes that a clock in Athens advances from 00:00 on `date` to `instant`. */
+export const getMinuteOffset = (date: string, instant: string): number =>
+  getAthensWallClock(instant).diff(Date.parse(date), "minute", true);
+
 /** A phase whose time is invalid relative to `otherPhase`. */
 export interface ScheduleViolation {
   phase: SchedulePhase;
@@ -42,4 +60,17 @@ export const validateScheduleOrder = (schedule: Schedule): ScheduleViolation[] =
     }
     return [];
   });
+};
+
+/**
+ * Reports whether the server would refuse to publish `schedule` at `now`. A `publishedSchedule`
+ * that has started can be changed as long as the new end is in the future.
+ */
+export const isScheduleInPast = (
+  schedule: Schedule,
+  now: number,
+  publishedSchedule?: Schedule,
+): boolean => {
+  const isInProgress = publishedSchedule && Date.parse(publishedSchedule.startAt) <= now;
+  return Date.parse(isInProgress ? schedule.endAt : schedule.startAt) <= now;
 };
