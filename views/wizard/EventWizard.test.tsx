@@ -1,0 +1,200 @@
+import { router } from "expo-router";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { setLanguage } from "@/stores/preferences";
+import { buildEvent, buildField } from "@/test/builders";
+import { FakeApi, buildErrorResponse } from "@/test/fakeApi";
+import { renderApp } from "@/test/renderApp";
+
+const buildOwnEvent = (overrides = {}) => buildEvent({ viewerRole: "organizer", ...overrides });
+
+/** A booking of North Forest on the default date of a new event, from 08:00 to 10:00. */
+const buildBooking = (overrides = {}) => ({
+  eventId: "event-2",
+  title: "Dawn Patrol",
+  fieldPartId: "part-1",
+  fieldPartName: "North Forest",
+  arrivalAt: "2027-01-10T06:00:00Z",
+  endAt: "2027-01-10T08:00:00Z",
+  ...overrides,
+});
+
+const createApi = ({ event = buildOwnEvent(), bookings = [], fields = [buildField()] } = {}) =>
+  new FakeApi()
+    .setResponse("GET /me/fields", { items: fields })
+    .setResponse("GET /me/events", { items: [] })
+    .setResponse("GET /fields/{fieldId}/bookings", { items: bookings })
+    .setResponse("GET /events/{eventId}", event)
+    .setResponse("POST /events", event)
+    .setResponse("PUT /events/{eventId}", event)
+    .setResponse("POST /events/{eventId}/publish", event);
+
+const flushRequests = () => act(() => jest.advanceTimersByTimeAsync(50));
+
+const pressText = async (text) => {
+  fireEvent.press(await screen.findByText(text));
+  await flushRequests();
+};
+
+const typeText = async (label, text) => {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushRequests();
+};
+
+const openRulesStep = async (api = createApi()) => {
+  await renderApp("/events/new", { api });
+  await typeText("Title", "Night Raid");
+  await pressText("Next");
+  return api;
+};
+
+describe("a new event", () => {
+  test("needs a field", async () => {
+    await renderApp("/events/new", { api: createApi({ fields: [] }) });
+
+    expect(await screen.findByText("Add your field first")).toBeOnTheScreen();
+  });
+
+  test("needs a title before step 2", async () => {
+    await renderApp("/events/new", { api: createApi() });
+
+    await pressText("Next");
+
+    expect(screen.getByText("This can't be empty.")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["9.3", "Write the minutes with two digits, such as 09:30"],
+    ["25:00", "Enter a time from 00:00 to 23:59"],
+    ["3.30", "That time doesn't exist: clocks jump from 03:00 to 04:00 that night"],
+  ])("on 2027-03-28 explains why %s is refused", async (text, expectedMessage) => {
+    await renderApp("/events/new", { api: createApi(), now: "2027-03-24T10:00:00Z" });
+
+    await typeText("Arrival time", text);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test("takes the nearest free time before it is published", async () => {
+    await renderApp("/events/new", { api: createApi({ bookings: [buildBooking()] }) });
+
+    await pressText("Resolve");
+    await pressText("Start 1 h later");
+
+    expect(screen.getByLabelText("End time")).toHaveDisplayValue("16:00");
+  });
+
+  test("is not called free when the bookings fail to load", async () => {
+    const api = createApi().setResponse(
+      "GET /fields/{fieldId}/bookings",
+      buildErrorResponse(500, "internal", "Server error"),
+    );
+
+    await renderApp("/events/new", { api });
+
+    expect(await screen.findByText("Couldn't check bookings")).toBeOnTheScreen();
+  });
+
+  test("copies the rules of the last event", async () => {
+    await openRulesStep(createApi().setResponse("GET /me/events", { items: [buildOwnEvent()] }));
+
+    await pressText("Last event");
+
+    expect(screen.getByLabelText(/^AR: FPS 400, Joules 1.49/)).toBeOnTheScreen();
+  });
+
+  test("gets its custom rules back after a preset was tried", async () => {
+    await openRulesStep();
+    await pressText("Sniper");
+    await pressText("Don't allow Sniper");
+
+    await pressText("Milsim");
+    await pressText("Custom");
+
+    expect(screen.getByLabelText("Sniper: Not allowed")).toBeOnTheScreen();
+  });
+
+  test("returns from step 2 to step 1 on the back button", async () => {
+    await renderApp("/organize", { api: createApi() });
+    await pressText("New event");
+    await typeText("Title", "Night Raid");
+    await pressText("Next");
+
+    act(() => router.back());
+
+    expect(await screen.findByLabelText("Title")).toHaveDisplayValue("Night Raid");
+  });
+});
+
+describe("a duplicate", () => {
+  const openDuplicate = (api) =>
+    renderApp("/events/event-1/duplicate", { api, now: "2027-01-20T10:00:00Z" });
+
+  test("of last Sunday's game is published for next Sunday in one tap", async () => {
+    const { api } = await openDuplicate(
+      createApi({ event: buildOwnEvent({ status: "finished" }) }),
+    );
+
+    await pressText("Publish");
+
+    expect(api.listRequests("POST /events")[0].body.arrivalAt).toBe("2027-01-24T06:30:00.000Z");
+    expect(api.listRequests("POST /events/{eventId}/publish")).toHaveLength(1);
+  });
+
+  test("creates one draft when a failed publish is retried", async () => {
+    const failure = buildErrorResponse(500, "internal", "Server error");
+    const { api } = await openDuplicate(
+      createApi().setResponse("POST /events/{eventId}/publish", failure),
+    );
+
+    await pressText("Publish");
+    await pressText("Publish");
+
+    expect(api.listRequests("POST /events/{eventId}/publish")).toHaveLength(2);
+    expect(api.listRequests("POST /events")).toHaveLength(1);
+  });
+
+  test("asks for a part when its own has been deleted", async () => {
+    await openDuplicate(createApi({ event: buildOwnEvent({ fieldPartIds: ["deleted-part"] }) }));
+
+    expect(await screen.findByText("Choose at least one part.")).toBeOnTheScreen();
+  });
+});
+
+describe("an edited event", () => {
+  const openEditor = (options) => renderApp("/events/event-1/edit", { api: createApi(options) });
+
+  test("does not conflict with its own booking", async () => {
+    const { id: eventId, arrivalAt, endAt } = buildOwnEvent();
+
+    await openEditor({ bookings: [buildBooking({ eventId, arrivalAt, endAt })] });
+
+    expect(await screen.findByText("Free at this time")).toBeOnTheScreen();
+  });
+
+  test("keeps room for its approved players", async () => {
+    await openEditor({ event: buildOwnEvent({ occupiedCount: 62 }) });
+
+    await typeText("Capacity", "61");
+    await pressText("Save changes");
+
+    expect(screen.getByText("62 players are already approved.")).toBeOnTheScreen();
+  });
+
+  test("keeps a fee of 19.99 when it is saved again in Greek", async () => {
+    const { api } = await openEditor({ event: buildOwnEvent({ feeCents: 1999 }) });
+    await act(async () => setLanguage("el"));
+
+    await pressText("Αποθήκευση");
+
+    expect(api.listRequests("PUT /events/{eventId}")[0].body.feeCents).toBe(1999);
+  });
+
+  test.each([
+    [{ status: "cancelled" }, "This event can't be edited"],
+    [{ viewerRole: "player" }, "We couldn't find this"],
+  ])("with %j has no form", async (overrides, expectedTitle) => {
+    await openEditor({ event: buildOwnEvent(overrides) });
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+});

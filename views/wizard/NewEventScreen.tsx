@@ -1,0 +1,24 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { createDefaultEventForm } from "@/models/eventForm";
+import { EventWizard } from "./EventWizard";
+import { OwnedFieldsLoader } from "./WizardLoader";
+
+export const NewEventScreen = (): ReactElement => {
+  const { t } = useTranslation();
+  const [openedAt] = useState(Date.now);
+  const title = t("organize.newEvent");
+
+  return (
+    <OwnedFieldsLoader title={title}>
+      {(fields) => (
+        <EventWizard
+          title={title}
+          fields={fields}
+          storageKey="new"
+          initialValues={createDefaultEventForm(fields[0], openedAt)}
+        />
+      )}
+    </OwnedFieldsLoader>
+  );
+};

@@ -1,0 +1,63 @@
+import * as Haptics from "expo-haptics";
+import { router, useNavigation } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { FieldPartBooking } from "@/api/schema";
+import { showErrorToast, showSuccessToast } from "@/components";
+import { ApiError } from "@/models/errors";
+import { buildEventInput } from "@/models/eventForm";
+import type { WizardState } from "./useEventWizard";
+
+export type SubmitAction = "saveDraft" | "saveChanges" | "publish";
+
+export interface WizardSubmission {
+  pendingAction: SubmitAction | null;
+  hasPublishFailed: boolean;
+  submitForm: (action: SubmitAction) => Promise<void>;
+}
+
+/** Saves `wizard` and opens the event's management screen, or reports why that failed. */
+export const useWizardSubmission = (
+  { form, values, validSchedule, saveEvent }: WizardState,
+  onConflict: (conflicts: FieldPartBooking[]) => void,
+): WizardSubmission => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [pendingAction, setPendingAction] = useState<SubmitAction | null>(null);
+  const [hasPublishFailed, setHasPublishFailed] = useState(false);
+
+  const reportError = (error: unknown): void => {
+    const body = error instanceof ApiError ? error.body : undefined;
+    if (body?.conflicts) {
+      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning);
+      onConflict(body.conflicts);
+    } else {
+      showErrorToast(body?.fieldErrors?.[0]?.message ?? error);
+    }
+  };
+
+  const sendForm = async (action: SubmitAction): Promise<void> => {
+    if (!validSchedule) {
+      return;
+    }
+    try {
+      const event = await saveEvent(buildEventInput(values, validSchedule), action === "publish");
+      showSuccessToast(t(`wizard.outcomes.${action}`));
+      // The user may have left the wizard during a slow request.
+      if (navigation.isFocused()) {
+        router.dismissTo(`/events/${event.id}/manage`);
+      }
+    } catch (error) {
+      setHasPublishFailed(action === "publish");
+      reportError(error);
+    }
+  };
+
+  const submitForm = async (action: SubmitAction): Promise<void> => {
+    setPendingAction(action);
+    await form.handleSubmit(() => sendForm(action))();
+    setPendingAction(null);
+  };
+
+  return { pendingAction, hasPublishFailed, submitForm };
+};
