@@ -1,5 +1,3 @@
-export const BOOKING_CODE_LENGTH = 10;
-
 /** Capitals and digits without 0, O, 1 and I. */
 const BOOKING_CODE_PATTERN = /^[A-HJ-NP-Z2-9]{10}$/;
 const TICKET_PAYLOAD_PATTERN = /^reg:([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}):(\w+)$/;

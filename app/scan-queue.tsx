@@ -1,0 +1,1 @@
+export { ScanQueueScreen as default } from "@/views/checkIn/ScanQueueScreen";
