@@ -64,10 +64,14 @@ export const createRecordStore = <Item extends { id: string }>({
     });
 
   const loadRecords = async (records: Map<string, Item>, userId: string): Promise<void> => {
-    for (const [, value] of await AsyncStorage.multiGet(await listKeys(buildKey(userId, "")))) {
-      const item = JSON.parse(value as string) as Item;
-      records.set(item.id, item);
-    }
+    const keys = await listKeys(buildKey(userId, ""));
+    // multiGet would fail every concurrent call for one unreadable value.
+    await Promise.allSettled(
+      keys.map(async (key) => {
+        const item = JSON.parse((await AsyncStorage.getItem(key)) ?? "") as Item;
+        records.set(item.id, item);
+      }),
+    );
   };
 
   const clearStorage = async (): Promise<void> => {
