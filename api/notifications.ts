@@ -1,0 +1,46 @@
+import {
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  useInfiniteQuery,
+  useMutation,
+} from "@tanstack/react-query";
+import { useLanguage } from "@/stores/preferences";
+import { sendRequest } from "./client";
+import { cursorPagination, flattenPages, invalidateResources } from "./queryClient";
+import type { Notification, NotificationList } from "./schema";
+
+const PAGE_SIZE = 20;
+
+export const useNotifications = (): UseInfiniteQueryResult<Notification[]> =>
+  useInfiniteQuery({
+    // The server renders the text in the language of the request.
+    queryKey: ["notifications", "list", useLanguage()],
+    queryFn: ({ pageParam: cursor }) =>
+      sendRequest((client) =>
+        client.GET("/me/notifications", { params: { query: { cursor, limit: PAGE_SIZE } } }),
+      ),
+    ...cursorPagination,
+    select: flattenPages,
+  });
+
+export const fetchUnreadNotifications = (): Promise<NotificationList> =>
+  sendRequest((client) =>
+    client.GET("/me/notifications", { params: { query: { unreadOnly: true, limit: PAGE_SIZE } } }),
+  );
+
+export const useMarkNotificationRead = (): UseMutationResult<unknown, Error, string> =>
+  useMutation({
+    mutationFn: (notificationId) =>
+      sendRequest((client) =>
+        client.POST("/notifications/{notificationId}/read", {
+          params: { path: { notificationId } },
+        }),
+      ),
+    onSuccess: () => invalidateResources("notifications"),
+  });
+
+export const useMarkAllNotificationsRead = (): UseMutationResult<unknown, Error, void> =>
+  useMutation({
+    mutationFn: () => sendRequest((client) => client.POST("/me/notifications/read")),
+    onSuccess: () => invalidateResources("notifications"),
+  });

@@ -1,0 +1,65 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { FakeApi } from "@/test/fakeApi";
+import { createFakeServices } from "@/test/fakeServices";
+import { buildNotification } from "@/test/notificationBuilders";
+import { renderApp } from "@/test/renderApp";
+
+const renderList = (items, permission = "granted") => {
+  const api = new FakeApi().setResponse("GET /me/notifications", { items });
+  const services = createFakeServices();
+  services.notifications.getPermission.mockResolvedValue(permission);
+  return renderApp("/notifications", { api, services });
+};
+
+test("only an unread notification has the unread mark", async () => {
+  await renderList([
+    buildNotification(),
+    buildNotification({ id: "notification-2", readAt: "2027-01-09T09:30:00Z" }),
+  ]);
+
+  expect(await screen.findAllByText("Event changed")).toHaveLength(2);
+  expect(screen.getAllByLabelText("Unread")).toHaveLength(1);
+});
+
+test("the system prompt appears only after the explanation is accepted", async () => {
+  const { services } = await renderList([], "undetermined");
+  const allowButton = await screen.findByText("Turn on alerts");
+  expect(services.notifications.requestPermission).not.toHaveBeenCalled();
+
+  fireEvent.press(allowButton);
+
+  await waitFor(() => expect(screen.queryByText("Turn on alerts")).not.toBeOnTheScreen());
+  expect(services.notifications.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test("a dismissed explanation stays available in the settings", async () => {
+  await renderList([], "undetermined");
+
+  fireEvent.press(await screen.findByText("Not now"));
+  expect(screen.queryByText("Turn on alerts")).not.toBeOnTheScreen();
+
+  fireEvent.press(screen.getByLabelText("Settings"));
+  expect(await screen.findByText("Turn on alerts")).toBeOnTheScreen();
+});
+
+test("a denied permission can be granted in the system settings", async () => {
+  const { services } = await renderList([], "denied");
+
+  fireEvent.press(await screen.findByText("Open Settings"));
+  services.notifications.getPermission.mockResolvedValue("granted");
+  await act(async () => focusManager.setFocused(true));
+
+  expect(services.openSettings).toHaveBeenCalled();
+  expect(screen.queryByText("Open Settings")).not.toBeOnTheScreen();
+});
+
+test("a toggle that is changed offline says so and keeps its value", async () => {
+  await renderApp("/settings");
+  onlineManager.setOnline(false);
+
+  fireEvent(await screen.findByLabelText("New events"), "valueChange", false);
+
+  expect(await screen.findByText("You are offline")).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByLabelText("New events")).toHaveProp("value", true));
+});
