@@ -1,12 +1,14 @@
 import {
   type UseInfiniteQueryResult,
+  type UseMutationResult,
   type UseQueryResult,
   useInfiniteQuery,
+  useMutation,
   useQuery,
 } from "@tanstack/react-query";
 import { sendRequest } from "./client";
-import { cursorPagination, flattenPages } from "./queryClient";
-import type { Field } from "./schema";
+import { cursorPagination, flattenPages, invalidateResources, queryClient } from "./queryClient";
+import type { EventSummary, Field, FieldInput } from "./schema";
 
 export const useField = (fieldId: string): UseQueryResult<Field> =>
   useQuery({
@@ -22,4 +24,40 @@ export const useMyFields = (): UseInfiniteQueryResult<Field[]> =>
       sendRequest((client) => client.GET("/me/fields", { params: { query: { cursor } } })),
     ...cursorPagination,
     select: flattenPages,
+  });
+
+export const useUpcomingFieldEvents = (fieldId: string): UseInfiniteQueryResult<EventSummary[]> =>
+  useInfiniteQuery({
+    queryKey: ["events", "field", fieldId],
+    queryFn: ({ pageParam: cursor }) =>
+      sendRequest((client) =>
+        client.GET("/events", { params: { query: { fieldId, cursor, limit: 20 } } }),
+      ),
+    ...cursorPagination,
+    select: flattenPages,
+  });
+
+/** Updates `fieldId`, or creates a field when it is undefined. */
+export const useSaveField = (fieldId?: string): UseMutationResult<Field, Error, FieldInput> =>
+  useMutation({
+    mutationFn: (body) =>
+      fieldId
+        ? sendRequest((client) =>
+            client.PUT("/fields/{fieldId}", { params: { path: { fieldId } }, body }),
+          )
+        : sendRequest((client) => client.POST("/fields", { body })),
+    onSuccess: (field) => {
+      queryClient.setQueryData(["fields", field.id], field);
+      void invalidateResources("fields", "events", "weather");
+    },
+  });
+
+export const useDeleteField = (fieldId: string): UseMutationResult<unknown, Error, void> =>
+  useMutation({
+    mutationFn: () =>
+      sendRequest((client) =>
+        client.DELETE("/fields/{fieldId}", { params: { path: { fieldId } } }),
+      ),
+    // The caller leaves the screen before the refetch of the deleted field answers 404.
+    onSuccess: () => void invalidateResources("fields", "events"),
   });

@@ -2,7 +2,7 @@ import type { ReactElement, WheelEvent } from "react";
 import { useColorScheme } from "react-native";
 import { Path, Rect } from "react-native-svg";
 import type { MapService, MapViewProps } from "@/device/map";
-import { SvgMapGrid, useMapColors } from "@/device/svgMap/SvgMapGrid";
+import { type GridColors, SvgMapGrid, gridColors } from "@/device/svgMap/SvgMapGrid";
 import { SvgMapCanvas } from "@/device/svgMap/SvgMapView";
 import { useViewportController } from "@/device/svgMap/useViewportController";
 import { type MapViewport, projectPosition, zoomViewport } from "@/models/mapViewport";
@@ -12,6 +12,24 @@ import outline from "./greeceOutline.json";
 /** In points per degree. Above it the simplified coast would put a field in the sea. */
 const MAX_OUTLINE_SCALE = 4000;
 const WHEEL_DELTA_PER_DOUBLING = 240;
+
+interface Palette extends GridColors {
+  sea: string;
+  neighbor: string;
+  coast: string;
+}
+
+const palettes: Record<"light" | "dark" | "satellite", Palette> = {
+  light: { ...gridColors.light, sea: "#c9e0ee", neighbor: "#efefec", coast: "#a9ba92" },
+  dark: { ...gridColors.dark, sea: "#101c26", neighbor: "#202023", coast: "#47543f" },
+  satellite: {
+    land: "#2f4227",
+    line: "#394e30",
+    sea: "#0f2a3d",
+    neighbor: "#363a31",
+    coast: "#6b8457",
+  },
+};
 
 const parseRing = (ring: string): Position[] =>
   ring.split(" ").map((pair) => {
@@ -28,15 +46,11 @@ const buildPath = (viewport: MapViewport, rings: Position[][]): string =>
     .map((points) => `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join("L")}Z`)
     .join("");
 
-const GreeceOutline = ({ viewport }: { viewport: MapViewport }): ReactElement => {
-  const { land } = useMapColors();
-  const { sea, neighbor, coast } =
-    useColorScheme() === "dark"
-      ? { sea: "#101c26", neighbor: "#202023", coast: "#47543f" }
-      : { sea: "#c9e0ee", neighbor: "#efefec", coast: "#a9ba92" };
+const renderOutline = (viewport: MapViewport, palette: Palette): ReactElement => {
+  const { land, sea, neighbor, coast } = palette;
 
   if (viewport.scale > MAX_OUTLINE_SCALE) {
-    return <SvgMapGrid viewport={viewport} />;
+    return <SvgMapGrid viewport={viewport} colors={palette} />;
   }
   return (
     <>
@@ -55,6 +69,8 @@ const GreeceOutline = ({ viewport }: { viewport: MapViewport }): ReactElement =>
 /** Pans by dragging and zooms by pinching or with the mouse wheel. */
 const FakeMapView = (props: MapViewProps): ReactElement => {
   const controller = useViewportController(props);
+  const themePalette = useColorScheme() === "dark" ? palettes.dark : palettes.light;
+  const palette = props.showsSatellite ? palettes.satellite : themePalette;
 
   const handleWheel = ({ currentTarget, clientX, clientY, deltaY }: WheelEvent): void => {
     const { left, top } = currentTarget.getBoundingClientRect();
@@ -69,7 +85,11 @@ const FakeMapView = (props: MapViewProps): ReactElement => {
       onWheel={props.isInteractive === false ? undefined : handleWheel}
       style={{ position: "absolute", inset: 0 }}
     >
-      <SvgMapCanvas {...props} controller={controller} Background={GreeceOutline} />
+      <SvgMapCanvas
+        {...props}
+        controller={controller}
+        renderBackground={(viewport) => renderOutline(viewport, palette)}
+      />
     </div>
   );
 };

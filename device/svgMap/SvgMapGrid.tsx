@@ -5,11 +5,15 @@ import type { MapViewport } from "@/models/mapViewport";
 
 const MIN_CELL_SIZE = 48;
 
-const lightColors = { land: "#e6ecdb", line: "#dae2cb" };
-const darkColors = { land: "#232a20", line: "#2d3629" };
+export interface GridColors {
+  land: string;
+  line: string;
+}
 
-export const useMapColors = (): typeof lightColors =>
-  useColorScheme() === "dark" ? darkColors : lightColors;
+export const gridColors: Record<"light" | "dark", GridColors> = {
+  light: { land: "#e6ecdb", line: "#dae2cb" },
+  dark: { land: "#232a20", line: "#2d3629" },
+};
 
 /** A cell is a power of two in Mercator units, so the lines move with the map. */
 const buildGridPath = ({ width, height, center, scale }: MapViewport): string => {
@@ -26,14 +30,15 @@ const buildGridPath = ({ width, height, center, scale }: MapViewport): string =>
   ].join("");
 };
 
-/** The background of a map without tiles. */
-export const SvgMapGrid = ({ viewport }: { viewport: MapViewport }): ReactElement => {
-  const colors = useMapColors();
+interface SvgMapGridProps {
+  viewport: MapViewport;
+  colors: GridColors;
+}
 
-  return (
-    <>
-      <Rect width={viewport.width} height={viewport.height} fill={colors.land} />
-      <Path d={buildGridPath(viewport)} stroke={colors.line} />
-    </>
-  );
-};
+/** The background of a map without tiles. */
+export const SvgMapGrid = ({ viewport, colors }: SvgMapGridProps): ReactElement => (
+  <>
+    <Rect width={viewport.width} height={viewport.height} fill={colors.land} />
+    <Path d={buildGridPath(viewport)} stroke={colors.line} />
+  </>
+);

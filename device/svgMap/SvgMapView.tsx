@@ -1,5 +1,5 @@
-import type { ComponentType, ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View, useColorScheme } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Polygon } from "react-native-svg";
 import type { MapViewProps } from "@/device/map";
@@ -10,20 +10,20 @@ import {
   unprojectPoint,
   zoomViewport,
 } from "@/models/mapViewport";
-import { SvgMapGrid } from "./SvgMapGrid";
+import { SvgMapGrid, gridColors } from "./SvgMapGrid";
 import { SvgMapMarker } from "./SvgMapMarker";
 import { type ViewportController, useViewportController } from "./useViewportController";
 
 interface SvgMapCanvasProps extends MapViewProps {
   controller: ViewportController;
   /** Returns the SVG elements under the polygons. */
-  Background: ComponentType<{ viewport: MapViewport }>;
+  renderBackground: (viewport: MapViewport) => ReactElement;
 }
 
-/** Draws polygons and markers over `Background`, and passes gestures to `controller`. */
+/** Draws polygons and markers over a background, and passes gestures to `controller`. */
 export const SvgMapCanvas = ({
   controller: { viewport, setSize, updateViewport },
-  Background,
+  renderBackground,
   polygons = [],
   markers = [],
   isInteractive = true,
@@ -57,7 +57,7 @@ export const SvgMapCanvas = ({
           <GestureDetector gesture={gesture}>
             <View aria-hidden>
               <Svg width={viewport.width} height={viewport.height}>
-                <Background viewport={viewport} />
+                {renderBackground(viewport)}
                 {polygons
                   .filter(({ vertices }) => vertices.length > 1)
                   .map(({ id, vertices, strokeColor, fillColor, isDashed }) => (
@@ -87,9 +87,18 @@ export const SvgMapCanvas = ({
 };
 
 /** A MapView without tiles, which needs neither an API key nor a network. */
-export const SvgMapView = (props: MapViewProps): ReactElement => (
-  <SvgMapCanvas {...props} controller={useViewportController(props)} Background={SvgMapGrid} />
-);
+export const SvgMapView = (props: MapViewProps): ReactElement => {
+  const controller = useViewportController(props);
+  const colors = useColorScheme() === "dark" ? gridColors.dark : gridColors.light;
+
+  return (
+    <SvgMapCanvas
+      {...props}
+      controller={controller}
+      renderBackground={(viewport) => <SvgMapGrid viewport={viewport} colors={colors} />}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   map: { overflow: "hidden" },

@@ -1,0 +1,1 @@
+export { FieldEditor as default } from "@/views/field/editor/FieldEditor";

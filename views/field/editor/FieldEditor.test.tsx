@@ -1,0 +1,128 @@
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { convertToPolygon } from "@/models/polygon";
+import { buildField } from "@/test/builders";
+import { FakeApi } from "@/test/fakeApi";
+import { createFakeServices } from "@/test/fakeServices";
+import { renderApp } from "@/test/renderApp";
+
+const southWest = { lat: 38.15, lng: 23.72 };
+const southEast = { lat: 38.15, lng: 23.73 };
+const northEast = { lat: 38.16, lng: 23.73 };
+const northWest = { lat: 38.16, lng: 23.72 };
+const triangle = convertToPolygon([southWest, southEast, northEast]);
+
+const openEditor = async (overrides = {}, services = createFakeServices()) => {
+  const field = buildField({ ownerId: "user-1", ...overrides });
+  const api = new FakeApi().setResponse("GET /fields/{fieldId}", field);
+  await renderApp("/fields/field-1/edit", { api, services });
+  await screen.findByText("Save field");
+  return api;
+};
+
+const pressButton = async (name) => {
+  fireEvent.press(screen.queryByLabelText(name) ?? screen.getByText(name));
+  await act(() => jest.advanceTimersByTimeAsync(0));
+};
+
+const tapMap = (...positions) =>
+  positions.forEach((position) => fireEvent.press(screen.getByTestId("map"), position));
+
+const submitForm = async (api) => {
+  await pressButton("Save field");
+  return api.listRequests("PUT /fields/{fieldId}")[0]?.body;
+};
+
+test("a failed save keeps the input", async () => {
+  const api = await openEditor();
+  fireEvent.changeText(screen.getByLabelText("Field name"), "Parnitha Ridge");
+
+  await submitForm(api);
+
+  expect(await screen.findByText("Can't reach Enedra")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Field name")).toHaveDisplayValue("Parnitha Ridge");
+});
+
+test("a duplicate part name is refused under its input", async () => {
+  const api = await openEditor();
+  fireEvent.changeText(screen.getByLabelText("Name of part 2"), "north forest ");
+
+  expect(await submitForm(api)).toBeUndefined();
+  expect(screen.getByText("Another part has this name.")).toBeOnTheScreen();
+});
+
+test("a restored part keeps its id", async () => {
+  const api = await openEditor();
+  await pressButton("Remove part 1");
+
+  await pressButton("Restore");
+
+  expect((await submitForm(api)).parts).toEqual([
+    { id: "part-2", name: "Village" },
+    { id: "part-1", name: "North Forest" },
+  ]);
+});
+
+test("dividing a field keeps the part that its events booked", async () => {
+  const api = await openEditor({ parts: [{ id: "part-1", name: "Parnitha Woods" }] });
+
+  await pressButton("Add part");
+  fireEvent.changeText(screen.getByLabelText("Name of part 2"), "Village");
+
+  expect((await submitForm(api)).parts).toEqual([
+    { id: "part-1", name: "Parnitha Woods" },
+    { name: "Village" },
+  ]);
+});
+
+test("a self-intersecting outline is refused with the reason", async () => {
+  await openEditor();
+  await pressButton("Draw the boundary");
+
+  tapMap(southWest, northEast, southEast, northWest);
+
+  expect(screen.getByText(/The outline crosses itself/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Done" })).toBeDisabled();
+});
+
+test("a cleared outline is saved as none", async () => {
+  const api = await openEditor({ parts: [{ id: "part-1", name: "Village", polygon: triangle }] });
+  await pressButton("Draw part 1");
+
+  await pressButton("Clear the outline");
+  await pressButton("Done");
+
+  expect((await submitForm(api)).parts).toEqual([{ id: "part-1", name: "Village" }]);
+});
+
+test("drawing over another part shows a warning", async () => {
+  const [forest, village] = buildField().parts;
+  await openEditor({ parts: [{ ...forest, polygon: triangle }, village] });
+  await pressButton("Draw part 2");
+
+  tapMap(southWest, southEast, northWest);
+  await pressButton("Done");
+
+  expect(screen.getByText("North Forest and Village overlap")).toBeOnTheScreen();
+});
+
+test("a removed hotspot is not saved", async () => {
+  const api = await openEditor({
+    hotspots: [{ id: "hotspot-1", name: "Gate", type: "parking", ...southWest }],
+  });
+  fireEvent.press(screen.getByText("Gate"));
+
+  await pressButton("Remove");
+
+  expect((await submitForm(api)).hotspots).toEqual([]);
+});
+
+test("the phone's location fills the coordinates without rounding", async () => {
+  const services = createFakeServices();
+  services.location.requestPermission.mockResolvedValue("granted");
+  services.location.getPosition.mockResolvedValue({ lat: 37.98765, lng: 23.73456 });
+  await openEditor({}, services);
+
+  await pressButton("Use my location");
+
+  expect(await screen.findByDisplayValue("37.98765, 23.73456")).toBeOnTheScreen();
+});
