@@ -23,7 +23,10 @@ NotificationPayload:
   properties:
     type: { $ref: "#/components/schemas/NotificationType" }
     eventId: { type: string, format: uuid }
-    registrationId: { type: string, format: uuid }
+    registrationId:
+      description: The caller's registration for the event. Absent once the event has ended.
+      type: string
+      format: uuid
     teamId: { type: string, format: uuid }
 Notification:
   type: object

@@ -65,7 +65,7 @@ type Notification struct {
 	Payload   NotificationPayload `gorm:"serializer:json"`
 	CreatedAt time.Time
 	ReadAt    *time.Time
-	// RegistrationID is the user's registration for the event of Payload.
+	// RegistrationID is the user's registration for the event of Payload, until that event ends.
 	RegistrationID *uuid.UUID `gorm:"->"`
 }
 

@@ -137,7 +137,13 @@ func TestMovingEventByOneHourNotifiesEachRegistrantOnce(t *testing.T) {
 	for _, player := range []test.Player{approvedPlayer, waitlistedPlayer} {
 		notifications := player.ListNotifications(t, api.NotificationKindApproval)
 		require.Len(t, notifications, 1)
-		assert.Contains(t, notifications[0].Body, "Arrival: 09:00 → 10:00")
+		assert.Equal(t, `The organizer changed “Sunday Skirmish”.
+Arrival: 09:00 → 10:00
+Briefing: 09:10 → 10:10
+Chrono check: 09:20 → 10:20
+Game start: 09:30 → 10:30
+Debriefing: 14:50 → 15:50
+End: 15:00 → 16:00`, notifications[0].Body)
 		assert.Len(t, server.ListNotificationMails(player.User.Email), 1)
 	}
 }

@@ -12,15 +12,15 @@ import (
 )
 
 const listColumnsSQL = `notifications.*, (
-	SELECT registrations.id FROM registrations
-	WHERE registrations.user_id = notifications.user_id AND event_id = (payload ->> 'eventId')::uuid
+	SELECT registrations.id FROM registrations JOIN events ON events.id = registrations.event_id
+	WHERE registrations.user_id = notifications.user_id AND event_id = (payload ->> 'eventId')::uuid AND end_at > ?
 ) AS registration_id`
 
 // ListNotifications returns the notifications of userID, newest first.
 func (s *Service) ListNotifications(
 	ctx context.Context, userID uuid.UUID, isUnreadOnly bool, page pagination.Request,
 ) (pagination.Page[model.Notification], error) {
-	query := s.buildUserQuery(ctx, userID).Select(listColumnsSQL)
+	query := s.buildUserQuery(ctx, userID).Select(listColumnsSQL, s.clock.Now())
 	if isUnreadOnly {
 		query = query.Where("read_at IS NULL")
 	}

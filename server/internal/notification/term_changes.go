@@ -23,9 +23,9 @@ type term struct {
 func describeTermChanges(locale i18n.Locale, previous, current model.EventTerms) []string {
 	showsDates := !isWithinOneDay(previous.Schedule, current.Schedule)
 	previousTerms, currentTerms := listTerms(locale, previous, showsDates), listTerms(locale, current, showsDates)
-	names := lo.UniqMap(slices.Concat(currentTerms, previousTerms), func(term term, _ int) string { return term.name })
+	names := lo.Map(slices.Concat(currentTerms, previousTerms), func(term term, _ int) string { return term.name })
 	var lines []string
-	for _, name := range names {
+	for _, name := range lo.Uniq(names) {
 		previousValue, currentValue := findTermValue(locale, previousTerms, name), findTermValue(locale, currentTerms, name)
 		if previousValue != currentValue {
 			label := i18n.Translate(locale, "notification.term."+name, nil)
