@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/views/root/NotFoundScreen";
+export { TeamsScreen as default } from "@/views/team/TeamsScreen";

@@ -1,4 +1,34 @@
-import type { ImagePickerService } from "@/device/imagePicker";
+import { File, UploadType } from "expo-file-system";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
+import { type ImagePickerService, getUploadSize } from "@/device/imagePicker";
 
-// TODO: implement.
-export const imagePicker: ImagePickerService = {};
+/** The server cannot decode HEIC, and PNG keeps the transparency of a logo. */
+const convertToPng = async (uri: string): Promise<string> => {
+  const context = ImageManipulator.manipulate(uri);
+  const upright = await context.renderAsync();
+  const resized = await context.resize(getUploadSize(upright)).renderAsync();
+  return (await resized.saveAsync({ format: SaveFormat.PNG })).uri;
+};
+
+export const imagePicker: ImagePickerService = {
+  requestPermission: async () => (await requestMediaLibraryPermissionsAsync()).status,
+  pickImage: async () => {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: "images",
+      allowsEditing: true,
+      aspect: [1, 1],
+    });
+    return assets?.[0] ? convertToPng(assets[0].uri) : null;
+  },
+  uploadImage: ({ imageUri, url, onProgress, ...options }) =>
+    new File(imageUri).upload(url, {
+      ...options,
+      httpMethod: "PUT",
+      uploadType: UploadType.MULTIPART,
+      mimeType: "image/png",
+      // An iOS background session waits for a connection in place of failing.
+      sessionType: "foreground",
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+    }),
+};

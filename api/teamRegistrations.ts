@@ -1,0 +1,65 @@
+import {
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from "@tanstack/react-query";
+import { sendRequest } from "./client";
+import { cursorPagination, flattenPages, invalidateResources } from "./queryClient";
+import type {
+  EventSummary,
+  TeamEvent,
+  TeamRegistrationInput,
+  TeamRegistrationResult,
+  TeamRoster,
+} from "./schema";
+
+/** Lists the events in all of Greece that are open for registration, soonest first. */
+export const useOpenEvents = (): UseInfiniteQueryResult<EventSummary[]> =>
+  useInfiniteQuery({
+    queryKey: ["events", "open"],
+    queryFn: ({ pageParam: cursor }) =>
+      sendRequest((client) => client.GET("/events", { params: { query: { cursor, limit: 30 } } })),
+    ...cursorPagination,
+    select: flattenPages,
+  });
+
+/** Lists the events that the team registered for, latest first. */
+export const useTeamEvents = (teamId: string): UseInfiniteQueryResult<TeamEvent[]> =>
+  useInfiniteQuery({
+    queryKey: ["registrations", "teamEvents", teamId],
+    queryFn: ({ pageParam: cursor }) =>
+      sendRequest((client) =>
+        client.GET("/teams/{teamId}/events", { params: { path: { teamId }, query: { cursor } } }),
+      ),
+    ...cursorPagination,
+    select: flattenPages,
+  });
+
+/** Lists a roster for each team that the user captains. */
+export const useTeamRosters = (eventId: string): UseQueryResult<TeamRoster[]> =>
+  useQuery({
+    queryKey: ["registrations", "teamRosters", eventId],
+    queryFn: () =>
+      sendRequest((client) =>
+        client.GET("/events/{eventId}/team-registrations", { params: { path: { eventId } } }),
+      ),
+    select: ({ items }) => items,
+  });
+
+export const useRegisterTeam = (
+  eventId: string,
+): UseMutationResult<TeamRegistrationResult, Error, TeamRegistrationInput> =>
+  useMutation({
+    mutationFn: (body) =>
+      sendRequest((client) =>
+        client.POST("/events/{eventId}/team-registrations", {
+          params: { path: { eventId } },
+          body,
+        }),
+      ),
+    // The summary is built from the response, so it does not wait for the refetch.
+    onSuccess: () => void invalidateResources("registrations", "events"),
+  });

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { TeamRegisterScreen } from "@/views/team/TeamRegisterScreen";
+
+export default function TeamRegisterRoute(): ReactElement {
+  const { teamId, eventId } = useLocalSearchParams<{ teamId: string; eventId: string }>();
+  return <TeamRegisterScreen teamId={teamId} eventId={eventId} />;
+}

@@ -1,0 +1,136 @@
+import LogOut from "lucide-react-native/icons/log-out";
+import MailX from "lucide-react-native/icons/mail-x";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { TeamSummary } from "@/api/schema";
+import { useJoinTeam, useLeaveTeam } from "@/api/teamMembers";
+import {
+  Button,
+  ListGroup,
+  ListRow,
+  ScreenFooter,
+  showErrorToast,
+  showSuccessToast,
+} from "@/components";
+import { MutationSheet } from "@/components/MutationSheet";
+
+interface MembershipProps {
+  team: TeamSummary;
+}
+
+const JoinButton = ({ team }: MembershipProps): ReactElement => {
+  const { t } = useTranslation();
+  const joinTeam = useJoinTeam(team.id);
+  const isInvitee = team.viewerRole === "invitee";
+
+  const showResult = ({ viewerRole, name }: TeamSummary): void =>
+    showSuccessToast(
+      viewerRole === "requester" ? t("team.join.success") : t("team.accept.success", { name }),
+    );
+
+  return (
+    <Button
+      flex
+      icon={isInvitee ? undefined : UserPlus}
+      title={t(isInvitee ? "team.accept.action" : "team.join.action")}
+      busyTitle={t(isInvitee ? "team.accept.busy" : "team.join.busy")}
+      isBusy={joinTeam.isPending}
+      onPress={() => void joinTeam.mutateAsync().then(showResult, showErrorToast)}
+    />
+  );
+};
+
+const WithdrawButton = ({ team }: MembershipProps): ReactElement => {
+  const { t } = useTranslation();
+  const leaveTeam = useLeaveTeam(team.id);
+
+  const showResult = (): void => showSuccessToast(t("team.withdraw.success"));
+
+  return (
+    <Button
+      flex
+      variant="secondary"
+      title={t("team.withdraw.action")}
+      busyTitle={t("team.withdraw.busy")}
+      isBusy={leaveTeam.isPending}
+      onPress={() => void leaveTeam.mutateAsync().then(showResult, showErrorToast)}
+    />
+  );
+};
+
+interface LeaveSheetProps extends MembershipProps {
+  onClose: () => void;
+}
+
+const LeaveSheet = ({ team, onClose }: LeaveSheetProps): ReactElement => {
+  const { t } = useTranslation();
+  const leaveTeam = useLeaveTeam(team.id);
+  const action = team.viewerRole === "invitee" ? "decline" : "leave";
+
+  return (
+    <MutationSheet
+      mutation={leaveTeam}
+      icon={action === "decline" ? MailX : LogOut}
+      title={t(`team.${action}.title`, { name: team.name })}
+      message={t(`team.${action}.message`)}
+      confirmTitle={t(`team.${action}.action`)}
+      busyTitle={t(`team.${action}.busy`)}
+      successMessage={t(`team.${action}.success`)}
+      onClose={onClose}
+    />
+  );
+};
+
+/** The Decline and Accept buttons, as children of a Row. */
+export const InvitationButtons = ({
+  team,
+  declineVariant,
+}: MembershipProps & { declineVariant: "secondary" | "raised" }): ReactElement => {
+  const { t } = useTranslation();
+  const [isDeclining, setIsDeclining] = useState(false);
+
+  return (
+    <>
+      <Button
+        flex
+        variant={declineVariant}
+        title={t("team.decline.action")}
+        onPress={() => setIsDeclining(true)}
+      />
+      <JoinButton team={team} />
+      {isDeclining && <LeaveSheet team={team} onClose={() => setIsDeclining(false)} />}
+    </>
+  );
+};
+
+export const LeaveTeamRow = ({ team }: MembershipProps): ReactElement => {
+  const { t } = useTranslation();
+  const [isLeaving, setIsLeaving] = useState(false);
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon={LogOut}
+          titleColor="error"
+          title={t("team.leave.action")}
+          onPress={() => setIsLeaving(true)}
+        />
+      </ListGroup>
+      {isLeaving && <LeaveSheet team={team} onClose={() => setIsLeaving(false)} />}
+    </>
+  );
+};
+
+/** The primary action of a viewer who is not in the team. */
+export const MembershipFooter = ({ team }: MembershipProps): ReactElement | null =>
+  team.viewerRole === "captain" || team.viewerRole === "member" ? null : (
+    <ScreenFooter>
+      {team.viewerRole === "none" && <JoinButton team={team} />}
+      {team.viewerRole === "requester" && <WithdrawButton team={team} />}
+      {team.viewerRole === "invitee" && (
+        <InvitationButtons team={team} declineVariant="secondary" />
+      )}
+    </ScreenFooter>
+  );

@@ -1,0 +1,126 @@
+import { router } from "expo-router";
+import Clock from "lucide-react-native/icons/clock";
+import Lock from "lucide-react-native/icons/lock";
+import Mail from "lucide-react-native/icons/mail";
+import Pencil from "lucide-react-native/icons/pencil";
+import TicketPlus from "lucide-react-native/icons/ticket-plus";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { Team } from "@/api/schema";
+import { invalidateTeams, useTeam } from "@/api/teams";
+import {
+  Button,
+  Card,
+  IconButton,
+  ListSkeleton,
+  Notice,
+  QueryView,
+  Row,
+  Screen,
+  ScreenScrollView,
+  Section,
+  SkeletonBlock,
+  StaleDataNotice,
+  Text,
+} from "@/components";
+import { JoinRequestsSection } from "./JoinRequestsSection";
+import { MEMBER_PREVIEW_COUNT, MembersSection } from "./MembersSection";
+import { LeaveTeamRow, MembershipFooter } from "./MembershipActions";
+import { TeamHeading } from "./TeamHeading";
+import { UpcomingEventsSection } from "./UpcomingEventsSection";
+
+const skeleton = (
+  <>
+    <Row gap="lg">
+      <SkeletonBlock width={76} height={76} />
+      <SkeletonBlock width="50%" height={28} />
+    </Row>
+    <ListSkeleton />
+  </>
+);
+
+const TeamSections = ({ team }: { team: Team }): ReactElement => {
+  const { t } = useTranslation();
+  const { id, viewerRole, description } = team;
+
+  return (
+    <>
+      <TeamHeading team={team} />
+      {viewerRole === "invitee" && (
+        <Notice
+          icon={Mail}
+          color="info"
+          title={t("team.accept.notice")}
+          message={t("team.accept.noticeHint")}
+        />
+      )}
+      {viewerRole === "requester" && (
+        <Notice
+          icon={Clock}
+          color="warning"
+          title={t("team.join.notice")}
+          message={t("team.join.noticeHint")}
+        />
+      )}
+      {viewerRole === "captain" && (
+        <Row wrap gap="md">
+          <Button
+            flex
+            icon={TicketPlus}
+            title={t("team.register.title")}
+            onPress={() => router.push(`/teams/${id}/register`)}
+          />
+          <Button
+            flex
+            variant="secondary"
+            icon={Lock}
+            title={t("incident.team.title")}
+            onPress={() => router.push(`/teams/${id}/incidents`)}
+          />
+        </Row>
+      )}
+      <JoinRequestsSection requests={team.joinRequests.slice(0, MEMBER_PREVIEW_COUNT)} />
+      {viewerRole === "captain" && <UpcomingEventsSection teamId={id} />}
+      <MembersSection team={team} />
+      {description !== "" && (
+        <Section title={t("team.about")}>
+          <Card>
+            <Text selectable>{description}</Text>
+          </Card>
+        </Section>
+      )}
+      {viewerRole === "member" && <LeaveTeamRow team={team} />}
+    </>
+  );
+};
+
+export const TeamDetailScreen = ({ teamId }: { teamId: string }): ReactElement => {
+  const { t } = useTranslation();
+  const teamQuery = useTeam(teamId);
+
+  return (
+    <Screen
+      actions={
+        teamQuery.data?.viewerRole === "captain" && (
+          <IconButton
+            icon={Pencil}
+            label={t("team.form.editTitle")}
+            onPress={() => router.push(`/teams/${teamId}/edit`)}
+          />
+        )
+      }
+    >
+      <QueryView query={teamQuery} skeleton={skeleton}>
+        {(team) => (
+          <>
+            <ScreenScrollView onRefresh={invalidateTeams}>
+              <StaleDataNotice query={teamQuery} />
+              <TeamSections team={team} />
+            </ScreenScrollView>
+            <MembershipFooter team={team} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+};
