@@ -83,7 +83,7 @@ export const useSetAvatar = (): ImageMutation<User, string | null> => {
       sendRequest(
         (client) =>
           imageUri
-            ? client.PUT("/me/avatar", buildUploadOptions(imageUri))
+            ? client.PUT("/me/avatar", { ...buildUploadOptions(imageUri) })
             : client.DELETE("/me/avatar"),
         UPLOAD_TIMEOUT_MS,
       ),

@@ -29,7 +29,7 @@ export const useOpenEvents = (): UseInfiniteQueryResult<EventSummary[]> =>
 /** Lists the events that the team registered for, latest first. */
 export const useTeamEvents = (teamId: string): UseInfiniteQueryResult<TeamEvent[]> =>
   useInfiniteQuery({
-    queryKey: ["registrations", "teamEvents", teamId],
+    queryKey: ["teams", "events", teamId],
     queryFn: ({ pageParam: cursor }) =>
       sendRequest((client) =>
         client.GET("/teams/{teamId}/events", { params: { path: { teamId }, query: { cursor } } }),
@@ -41,7 +41,7 @@ export const useTeamEvents = (teamId: string): UseInfiniteQueryResult<TeamEvent[
 /** Lists a roster for each team that the user captains. */
 export const useTeamRosters = (eventId: string): UseQueryResult<TeamRoster[]> =>
   useQuery({
-    queryKey: ["registrations", "teamRosters", eventId],
+    queryKey: ["teams", "rosters", eventId],
     queryFn: () =>
       sendRequest((client) =>
         client.GET("/events/{eventId}/team-registrations", { params: { path: { eventId } } }),
@@ -61,5 +61,5 @@ export const useRegisterTeam = (
         }),
       ),
     // The summary is built from the response, so it does not wait for the refetch.
-    onSuccess: () => void invalidateResources("registrations", "events"),
+    onSuccess: () => void invalidateResources("teams", "registrations", "events"),
   });

@@ -12,7 +12,7 @@ import { sendRequest } from "./client";
 import { cursorPagination, flattenPages, invalidateResources } from "./queryClient";
 import type { Team, TeamInput, TeamSummary } from "./schema";
 
-/** Registrations and rosters show the name and the members of a team. */
+/** Includes registrations, which show the name of their team. */
 export const invalidateTeams = (): Promise<void> => invalidateResources("teams", "registrations");
 
 export const useMyTeams = (): UseInfiniteQueryResult<TeamSummary[]> =>

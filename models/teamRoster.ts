@@ -1,7 +1,4 @@
-import type { EventSummary, TeamRosterMember } from "@/api/schema";
-
-export const isRegistrationOpen = (event: EventSummary, now: number): boolean =>
-  event.status === "published" && now < Date.parse(event.startAt);
+import type { TeamRosterMember } from "@/api/schema";
 
 /** Returns false for a member whom the server is known to skip. */
 export const canRegisterMember = ({

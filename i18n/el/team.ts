@@ -194,7 +194,6 @@ export const team: typeof english = {
     selectNone: "Αποεπιλογή όλων",
     notRegistered: "Χωρίς δήλωση",
     cancelledEarlier: "Είχε ακυρώσει",
-    closed: "Οι δηλώσεις έκλεισαν",
     overCapacity: {
       auto_one: "Οι θέσεις δεν αρκούν: {{count}} μέλος θα μπει στη λίστα αναμονής.",
       auto_other: "Οι θέσεις δεν αρκούν: {{count}} μέλη θα μπουν στη λίστα αναμονής.",
@@ -206,7 +205,6 @@ export const team: typeof english = {
     totalFee: "Σύνολο {{fee}}, πληρωμή στο πεδίο",
     submit_one: "Δήλωση {{count}} μέλους",
     submit_other: "Δήλωση {{count}} μελών",
-    busy: "Δήλωση…",
   },
   summary: {
     title_one: "Δηλώθηκε {{count}} μέλος",

@@ -188,7 +188,6 @@ export const team = {
     selectNone: "Deselect all",
     notRegistered: "Not registered",
     cancelledEarlier: "Cancelled earlier",
-    closed: "Registration is closed",
     overCapacity: {
       auto_one: "Not enough places: {{count}} member will join the waitlist.",
       auto_other: "Not enough places: {{count}} members will join the waitlist.",
@@ -198,7 +197,6 @@ export const team = {
     totalFee: "{{fee}} in total, paid at the field",
     submit_one: "Register {{count}} member",
     submit_other: "Register {{count}} members",
-    busy: "Registering…",
   },
   summary: {
     title_one: "{{count}} member registered",

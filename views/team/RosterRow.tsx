@@ -16,7 +16,7 @@ export const MemberStatusRow = ({ member, badge }: MemberStatusRowProps): ReactE
   const { leading, title } = getMemberRowContent(member, t);
 
   return (
-    <Row accessible gap="md" style={{ paddingHorizontal: 14, paddingVertical: 11 }}>
+    <Row accessible role="group" gap="md" style={{ paddingHorizontal: 14, paddingVertical: 11 }}>
       {leading}
       <Row flex wrap justify="space-between" style={{ columnGap: spacing.sm, rowGap: 2 }}>
         <Text variant="rowTitle">{title}</Text>

@@ -16,7 +16,8 @@ import {
   TextButton,
   spacing,
 } from "@/components";
-import { canRegisterMember, isRegistrationOpen } from "@/models/teamRoster";
+import { isRegistrationOpen } from "@/models/registration";
+import { canRegisterMember } from "@/models/teamRoster";
 import { useFormatter } from "@/utils/formatter";
 import { useNow } from "@/utils/useNow";
 import { EventRow } from "@/views/event/EventRow";
@@ -58,7 +59,7 @@ const SelectionFooter = ({
         )}
         <Button
           title={t("team.register.submit", { count: selectedCount })}
-          busyTitle={t("team.register.busy")}
+          busyTitle={t("registration.registering")}
           isBusy={isBusy}
           disabled={selectedCount === 0}
           onPress={onSubmit}
@@ -138,7 +139,7 @@ export const RosterSelection = ({
             </ListGroup>
             <SectionHeader
               title={t("team.members.title")}
-              caption={isOpen ? undefined : t("team.register.closed")}
+              caption={isOpen ? undefined : t("registration.closed")}
               action={
                 selectableMembers.length > 1 && (
                   <TextButton
