@@ -77,6 +77,23 @@ paths:
           description: The updated account.
           content: { application/json: { schema: { $ref: "#/components/schemas/User" } } }
         default: { $ref: "#/components/responses/Failure" }
+    delete:
+      operationId: deleteMe
+      summary: Delete the caller's account
+      responses:
+        "204":
+          description: The account is erased. With blockers, the response is 409 `account_deletion_blocked`.
+        default: { $ref: "#/components/responses/Failure" }
+  /me/deletion-blockers:
+    get:
+      operationId: listDeletionBlockers
+      summary: List the caller's upcoming published events and their teams with other members
+      responses:
+        "200":
+          description: What prevents the deletion of the account.
+          content:
+            { application/json: { schema: { $ref: "#/components/schemas/DeletionBlockerList" } } }
+        default: { $ref: "#/components/responses/Failure" }
   /me/password:
     put:
       operationId: setPassword
@@ -1043,6 +1060,18 @@ components:
         notifyEvents: { type: boolean }
         homeLat: { type: number, format: double, minimum: -90, maximum: 90, nullable: true }
         homeLng: { type: number, format: double, minimum: -180, maximum: 180, nullable: true }
+    DeletionBlocker:
+      type: object
+      required: [kind, id, name]
+      properties:
+        kind: { type: string, enum: [event, team] }
+        id: { type: string, format: uuid }
+        name: { type: string }
+    DeletionBlockerList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/DeletionBlocker" } }
     Attendee:
       type: object
       required: [id, bookingCode]

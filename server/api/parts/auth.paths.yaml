@@ -65,6 +65,23 @@
         description: The updated account.
         content: { application/json: { schema: { $ref: "#/components/schemas/User" } } }
       default: { $ref: "#/components/responses/Failure" }
+  delete:
+    operationId: deleteMe
+    summary: Delete the caller's account
+    responses:
+      "204":
+        description: The account is erased. With blockers, the response is 409 `account_deletion_blocked`.
+      default: { $ref: "#/components/responses/Failure" }
+/me/deletion-blockers:
+  get:
+    operationId: listDeletionBlockers
+    summary: List the caller's upcoming published events and their teams with other members
+    responses:
+      "200":
+        description: What prevents the deletion of the account.
+        content:
+          { application/json: { schema: { $ref: "#/components/schemas/DeletionBlockerList" } } }
+      default: { $ref: "#/components/responses/Failure" }
 /me/password:
   put:
     operationId: setPassword

@@ -67,3 +67,15 @@ UserUpdate:
     notifyEvents: { type: boolean }
     homeLat: { type: number, format: double, minimum: -90, maximum: 90, nullable: true }
     homeLng: { type: number, format: double, minimum: -180, maximum: 180, nullable: true }
+DeletionBlocker:
+  type: object
+  required: [kind, id, name]
+  properties:
+    kind: { type: string, enum: [event, team] }
+    id: { type: string, format: uuid }
+    name: { type: string }
+DeletionBlockerList:
+  type: object
+  required: [items]
+  properties:
+    items: { type: array, items: { $ref: "#/components/schemas/DeletionBlocker" } }

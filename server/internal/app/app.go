@@ -13,6 +13,7 @@ import (
 	"gorm.io/gorm"
 
 	"enedra/server/internal/account"
+	"enedra/server/internal/accountdeletion"
 	"enedra/server/internal/checkin"
 	"enedra/server/internal/clock"
 	"enedra/server/internal/event"
@@ -59,18 +60,19 @@ func New(dependencies Dependencies) (*App, error) {
 	publisher := realtime.NewPublisher(db, logger)
 	registrations := registration.NewService(db, clock, publisher, logger)
 	handlers := &httpapi.Handlers{
-		DB:            db,
-		Accounts:      account.NewService(db, clock, dependencies.MailSender, publisher, dependencies.JWTSecret),
-		Fields:        field.NewService(db, clock),
-		Events:        event.NewService(db, clock, publisher, registrations),
-		Registrations: registrations,
-		CheckIns:      checkin.NewService(db, clock, publisher, registrations),
-		Teams:         team.NewService(db, clock, publisher, registrations),
-		Incidents:     incident.NewService(db, clock),
-		Images:        imagestore.NewService(db, clock),
-		Weather:       weather.NewService(db, clock, dependencies.WeatherSource, logger),
-		Notifications: notification.NewService(db, clock, dependencies.MailSender, logger),
-		Hub:           realtime.NewHub(db, dependencies.DatabaseURL, logger),
+		DB:              db,
+		Accounts:        account.NewService(db, clock, dependencies.MailSender, publisher, dependencies.JWTSecret),
+		AccountDeletion: accountdeletion.NewService(db, clock, publisher, registrations),
+		Fields:          field.NewService(db, clock),
+		Events:          event.NewService(db, clock, publisher, registrations),
+		Registrations:   registrations,
+		CheckIns:        checkin.NewService(db, clock, publisher, registrations),
+		Teams:           team.NewService(db, clock, publisher, registrations),
+		Incidents:       incident.NewService(db, clock),
+		Images:          imagestore.NewService(db, clock),
+		Weather:         weather.NewService(db, clock, dependencies.WeatherSource, logger),
+		Notifications:   notification.NewService(db, clock, dependencies.MailSender, logger),
+		Hub:             realtime.NewHub(db, dependencies.DatabaseURL, logger),
 	}
 	if err := handlers.RegisterRoutes(dependencies.Router); err != nil {
 		return nil, err

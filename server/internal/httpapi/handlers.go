@@ -10,6 +10,7 @@ import (
 
 	"enedra/server/api"
 	"enedra/server/internal/account"
+	"enedra/server/internal/accountdeletion"
 	"enedra/server/internal/apperror"
 	"enedra/server/internal/checkin"
 	"enedra/server/internal/event"
@@ -25,18 +26,19 @@ import (
 
 // Handlers implements api.StrictServerInterface.
 type Handlers struct {
-	DB            *gorm.DB
-	Accounts      *account.Service
-	Fields        *field.Service
-	Events        *event.Service
-	Registrations *registration.Service
-	CheckIns      *checkin.Service
-	Teams         *team.Service
-	Incidents     *incident.Service
-	Images        *imagestore.Service
-	Weather       *weather.Service
-	Notifications *notification.Service
-	Hub           *realtime.Hub
+	DB              *gorm.DB
+	Accounts        *account.Service
+	AccountDeletion *accountdeletion.Service
+	Fields          *field.Service
+	Events          *event.Service
+	Registrations   *registration.Service
+	CheckIns        *checkin.Service
+	Teams           *team.Service
+	Incidents       *incident.Service
+	Images          *imagestore.Service
+	Weather         *weather.Service
+	Notifications   *notification.Service
+	Hub             *realtime.Hub
 }
 
 // RegisterRoutes adds every operation of openapi.yaml to router, behind authentication and validation.

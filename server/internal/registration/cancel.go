@@ -4,8 +4,10 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"enedra/server/internal/apperror"
+	"enedra/server/internal/clock"
 	"enedra/server/internal/model"
 )
 
@@ -46,4 +48,35 @@ func (l *EventLock) CancelRegistrations(registrations []model.Registration) erro
 		return err
 	}
 	return l.PromoteWaitlist()
+}
+
+// CancelFutureRegistrations cancels the pending and approved registrations that equal match in its
+// non-zero properties, at events that have not started. Pass each lock to PublishChanges after the commit.
+func CancelFutureRegistrations(tx *gorm.DB, clock clock.Clock, match model.Registration) ([]*EventLock, error) {
+	selectCancellable := func() *gorm.DB {
+		return tx.Model(&model.Registration{}).Where(&match).Where("status IN ('pending', 'approved')")
+	}
+	var eventIDs []uuid.UUID
+	err := tx.Model(&model.Event{}).Order("id").
+		Where("status = 'published' AND start_at > ? AND id IN (?)", clock.Now(), selectCancellable().Select("event_id")).
+		Pluck("id", &eventIDs).Error
+	if err != nil {
+		return nil, err
+	}
+	var locks []*EventLock
+	for _, eventID := range eventIDs {
+		lock, err := LockEvent(tx, clock, eventID)
+		if err != nil {
+			return nil, err
+		}
+		var registrations []model.Registration
+		if err := selectCancellable().Find(&registrations, "event_id = ?", eventID).Error; err != nil {
+			return nil, err
+		}
+		if err := lock.CancelRegistrations(registrations); err != nil {
+			return nil, err
+		}
+		locks = append(locks, lock)
+	}
+	return locks, nil
 }

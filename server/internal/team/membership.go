@@ -84,35 +84,8 @@ func (s *Service) deleteMember(lock *teamLock, member model.TeamMember) error {
 	if member.Status == model.TeamMemberActive {
 		return nil
 	}
-	return s.cancelUpcomingRegistrations(lock, member)
-}
-
-// cancelUpcomingRegistrations cancels what the team registered for invitee at events that have not started.
-func (s *Service) cancelUpcomingRegistrations(lock *teamLock, invitee model.TeamMember) error {
-	selectCancellable := func() *gorm.DB {
-		return lock.tx.Model(&model.Registration{}).
-			Where("team_id = ? AND email = ? AND status IN ('pending', 'approved')", invitee.TeamID, invitee.Email)
-	}
-	var eventIDs []uuid.UUID
-	err := lock.tx.Model(&model.Event{}).Order("id").
-		Where("status = 'published' AND start_at > ? AND id IN (?)", lock.now, selectCancellable().Select("event_id")).
-		Pluck("id", &eventIDs).Error
-	if err != nil {
-		return err
-	}
-	for _, eventID := range eventIDs {
-		eventLock, err := registration.LockEvent(lock.tx, s.clock, eventID)
-		if err != nil {
-			return err
-		}
-		lock.eventLocks = append(lock.eventLocks, eventLock)
-		var registrations []model.Registration
-		if err := selectCancellable().Find(&registrations, "event_id = ?", eventID).Error; err != nil {
-			return err
-		}
-		if err := eventLock.CancelRegistrations(registrations); err != nil {
-			return err
-		}
-	}
-	return nil
+	match := model.Registration{TeamID: &member.TeamID, Email: &member.Email}
+	eventLocks, err := registration.CancelFutureRegistrations(lock.tx, s.clock, match)
+	lock.eventLocks = eventLocks
+	return err
 }
