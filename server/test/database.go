@@ -76,6 +76,18 @@ func CreateMigratedDatabase(t *testing.T) string {
 	return databaseURL
 }
 
+// DisconnectDatabase closes every connection to databaseURL and refuses new ones until restore is called.
+func DisconnectDatabase(t *testing.T, databaseURL string) (restore func()) {
+	t.Helper()
+	config, err := pgx.ParseConfig(databaseURL)
+	require.NoError(t, err)
+	alterStatement := "ALTER DATABASE " + quoteName(config.Database) + " ALLOW_CONNECTIONS "
+	require.NoError(t, execAsAdmin(alterStatement+"false"))
+	require.NoError(t, execAsAdmin("SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "+
+		"WHERE datname = $1 AND usename = current_user", config.Database))
+	return func() { require.NoError(t, execAsAdmin(alterStatement+"true")) }
+}
+
 // createTemplate migrates under a temporary name, so a concurrent test process never copies a
 // partly migrated template.
 func createTemplate(templateName string) (err error) {
@@ -115,12 +127,12 @@ func hashMigrations() (string, error) {
 	return fmt.Sprintf("%.8x", hash.Sum(nil)), nil
 }
 
-func execAsAdmin(statement string) error {
+func execAsAdmin(statement string, args ...any) error {
 	pool, err := getAdminPool()
 	if err != nil {
 		return err
 	}
-	_, err = pool.ExecContext(context.Background(), statement)
+	_, err = pool.ExecContext(context.Background(), statement, args...)
 	return err
 }
 

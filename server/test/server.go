@@ -5,7 +5,6 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
-	"strings"
 	"sync"
 	"testing"
 
@@ -20,6 +19,9 @@ import (
 	"enedra/server/internal/job"
 	"enedra/server/internal/notification"
 )
+
+// JWTSecret signs the tokens of every Server.
+const JWTSecret = "test-secret-of-32-or-more-bytes-in-length"
 
 // Server is the whole application on a loopback port, with its own database and with fakes.
 type Server struct {
@@ -80,7 +82,7 @@ func (s *Server) startApp(t *testing.T) {
 		Logger:        logger,
 		MailSender:    s.Mail,
 		WeatherSource: s.Weather,
-		JWTSecret:     []byte(strings.Repeat("t", 32)),
+		JWTSecret:     []byte(JWTSecret),
 	})
 	require.NoError(t, err)
 	listener, err := net.Listen("tcp", "127.0.0.1:0")

@@ -5,31 +5,36 @@ import (
 	"io"
 	"net"
 	netmail "net/mail"
+	"sync/atomic"
 	"testing"
 
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
 )
 
-// SMTPServer is an SMTP server without TLS that accepts every message.
+// SMTPServer is an SMTP server without TLS on a loopback port.
 type SMTPServer struct {
-	*smtp.Server
 	Port     int
 	Messages chan *netmail.Message
+	// IsDown makes the server refuse every session.
+	IsDown atomic.Bool
 }
 
-// StartSMTPServer serves the loopback address until t ends or Close is called.
-func StartSMTPServer(t *testing.T, address string) *SMTPServer {
+// StartSMTPServer starts an SMTPServer that stops when t ends.
+func StartSMTPServer(t *testing.T) *SMTPServer {
 	t.Helper()
-	listener, err := net.Listen("tcp", address)
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	messages := make(chan *netmail.Message, 1000)
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return smtpSession{messages}, nil
+	server := &SMTPServer{Port: listener.Addr().(*net.TCPAddr).Port, Messages: make(chan *netmail.Message, 1000)}
+	protocolServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
+		if server.IsDown.Load() {
+			return nil, &smtp.SMTPError{Code: 421, Message: "Service not available"}
+		}
+		return smtpSession{server.Messages}, nil
 	}))
-	go func() { _ = server.Serve(listener) }()
-	t.Cleanup(func() { _ = server.Close() })
-	return &SMTPServer{Server: server, Port: listener.Addr().(*net.TCPAddr).Port, Messages: messages}
+	go func() { _ = protocolServer.Serve(listener) }()
+	t.Cleanup(func() { _ = protocolServer.Close() })
+	return server
 }
 
 type smtpSession struct {

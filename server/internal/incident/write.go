@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"enedra/server/internal/apperror"
@@ -109,7 +108,7 @@ func (s *Service) applyInput(db *gorm.DB, incident *model.Incident, input Input)
 		return nil
 	}
 	// An existing link stays valid after its event is archived or its members register again alone.
-	if input.EventID != nil && *input.EventID != lo.FromPtr(incident.EventID) {
+	if input.EventID != nil && (incident.EventID == nil || *incident.EventID != *input.EventID) {
 		if err := requireTeamRegistration(db, *incident.TeamID, *input.EventID); err != nil {
 			return err
 		}

@@ -14,7 +14,7 @@ import (
 
 func sendSubject(t *testing.T, subject string) netmail.Header {
 	t.Helper()
-	server := test.StartSMTPServer(t, "127.0.0.1:0")
+	server := test.StartSMTPServer(t)
 	sender, err := mail.NewSMTPSender(mail.SMTPConfig{
 		Host: "127.0.0.1", Port: server.Port, TLS: "none", From: "Enedra <no-reply@example.com>",
 	})
