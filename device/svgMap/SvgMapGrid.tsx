@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useColorScheme } from "react-native";
 import { Path, Rect } from "react-native-svg";
 import type { MapViewport } from "@/models/mapViewport";
 

@@ -15,6 +15,9 @@ test("field detail", async ({ page, t, captureScreen }) => {
   await page.getByRole("button", { name: event.title }).waitFor();
   await captureScreen("field-detail");
 
+  await scrollToTop(page.getByText(t("field.upcomingEvents")));
+  await captureScreen("field-detail-weather");
+
   await pressButton(page, t("field.openMap"));
   await captureScreen("field-map");
 });
@@ -71,7 +74,7 @@ test("add a field", async ({ page, t, captureScreen }) => {
   await pressButton(page, t("organize.addField"));
   await captureScreen("field-editor-empty");
 
-  await pressButton(page, t("field.editor.useMyLocation"));
+  await pressButton(page, t("discover.location.use"));
   await page.getByLabel(t("field.editor.coordinates")).fill("https://maps.app.goo.gl/a1B2c3");
   await pressButton(page, t("field.editor.save"));
   await captureScreen("field-editor-errors");

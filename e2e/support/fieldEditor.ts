@@ -14,8 +14,10 @@ export const tapMap = async (page: Page, ...points: [number, number][]) => {
 export const dragMarker = async (page: Page, name: string, deltaX: number, deltaY: number) => {
   const box = await page.getByLabel(name, { exact: true }).boundingBox();
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
-  await page.mouse.move(x, y);
+  // A pan gesture measures its translation from the move that activates it.
+  await page.mouse.move(x - 8, y);
   await page.mouse.down();
+  await page.mouse.move(x, y);
   await page.mouse.move(x + deltaX, y + deltaY, { steps: 8 });
   await page.mouse.up();
 };

@@ -12,12 +12,14 @@ import {
   type QueryState,
   ScreenHeader,
   ScreenScrollView,
+  Section,
   StaleDataNotice,
   Text,
   useTheme,
 } from "@/components";
 import { buildFieldLayout } from "@/models/fieldLayout";
 import { useSessionStore } from "@/stores/session";
+import { useFieldCaptions } from "@/views/discover/useFieldCaptions";
 import { WeatherPanel } from "@/views/weather/WeatherPanel";
 import { CoordinatesRow } from "./CoordinatesRow";
 import { FieldLoader } from "./FieldLoader";
@@ -38,10 +40,14 @@ interface FieldDetailProps {
 const FieldDetail = ({ field, query }: FieldDetailProps): ReactElement => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { appendDistance } = useFieldCaptions();
   const isOwner = useSessionStore((state) => state.user?.id === field.ownerId);
   const [isHeaderCompact, setIsHeaderCompact] = useState(false);
   const layout = buildFieldLayout(field);
-  const facts = [field.region, field.boundary && formatArea(t, layout.boundary)];
+  const facts = [
+    appendDistance(field.region, field),
+    field.boundary && formatArea(t, layout.boundary),
+  ];
 
   const refreshScreen = (): Promise<unknown> => {
     // Not awaited, so that a slow weather source does not prolong the spinner.
@@ -84,7 +90,9 @@ const FieldDetail = ({ field, query }: FieldDetailProps): ReactElement => {
           <CoordinatesRow field={field} />
         </ListGroup>
         <UpcomingEventsSection fieldId={field.id} isOwner={isOwner} />
-        <WeatherPanel fieldId={field.id} />
+        <Section title={t("field.weather")}>
+          <WeatherPanel fieldId={field.id} />
+        </Section>
       </ScreenScrollView>
       {isHeaderCompact && (
         <View style={[styles.compactHeader, { backgroundColor: colors.background }]}>

@@ -21,9 +21,10 @@ import type { FieldLayout } from "@/models/fieldLayout";
 import { type MapRegion, fitRegion } from "@/models/mapRegion";
 import type { Position } from "@/models/position";
 import { useBackButton } from "@/utils/useBackButton";
+import { LocationFailureNotice } from "@/views/discover/LocationFailureNotice";
+import { useRequestLocation } from "@/views/discover/usePhoneLocation";
 import { InteractiveMap } from "@/views/field/map/InteractiveMap";
 import { buildFieldMarkers, buildFieldPolygons } from "@/views/field/map/fieldLayers";
-import { usePositionRequest } from "./usePositionRequest";
 
 /** About 330 metres around the phone's position. */
 const LOCATED_REGION_DELTA = 0.003;
@@ -62,7 +63,7 @@ export const MapEditorFrame = ({
   ...props
 }: MapEditorFrameProps): ReactElement => {
   const { t } = useTranslation();
-  const { requestPosition, isLocating, permissionNotice } = usePositionRequest();
+  const locationRequest = useRequestLocation();
   const cameraRef = useRef<MapCamera>(null);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
 
@@ -77,11 +78,12 @@ export const MapEditorFrame = ({
   const requestClose = (): void => (props.hasChanges ? setIsConfirmingClose(true) : onClose());
   useBackButton(requestClose);
 
-  const applyPhonePosition = (): void =>
-    requestPosition((position) => {
+  const applyPhonePosition = (position: Position | null): void => {
+    if (position) {
       onPosition(position);
       cameraRef.current?.moveToRegion(fitRegion([position], LOCATED_REGION_DELTA));
-    });
+    }
+  };
 
   return (
     <View role="dialog" aria-modal aria-label={props.title} style={StyleSheet.absoluteFill}>
@@ -99,13 +101,15 @@ export const MapEditorFrame = ({
             <IconButton
               variant="raised"
               icon={LocateFixed}
-              label={t("field.editor.useMyLocation")}
-              disabled={isLocating}
-              onPress={applyPhonePosition}
+              label={t("discover.location.use")}
+              disabled={locationRequest.isPending}
+              onPress={() => locationRequest.mutate(undefined, { onSuccess: applyPhonePosition })}
             />
           }
         />
-        {permissionNotice && <View style={styles.notice}>{permissionNotice}</View>}
+        <View style={styles.notice}>
+          <LocationFailureNotice request={locationRequest} />
+        </View>
         <Row gap="md" aria-live="polite" style={styles.hint}>
           <Icon icon={error ? CircleAlert : Pointer} color={error ? "error" : "accent"} size={18} />
           <Text variant="caption" color={error ? "error" : "text"}>
@@ -137,7 +141,7 @@ export const MapEditorFrame = ({
 };
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  notice: { paddingHorizontal: spacing.lg },
   // Two lines fit, so the map keeps its height when the text changes.
   hint: { minHeight: 56, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -18,7 +18,7 @@ import {
 import { buildFieldLayout, isUndivided } from "@/models/fieldLayout";
 import { normalizeSearchText } from "@/utils/text";
 import { validateName } from "@/utils/validation";
-import { formatOutlineSummary, getPartTitle } from "@/views/field/fieldText";
+import { formatOutlineSummary } from "@/views/field/fieldText";
 import { PartSwatch } from "@/views/field/map/FieldLegend";
 import { OverlapWarning } from "./OverlapWarning";
 import type { FieldForm } from "./fieldForm";

@@ -7,8 +7,9 @@ import { Chip, Column, FormTextField, Notice, Row } from "@/components";
 import { useDeviceServices } from "@/device/services";
 import type { Position } from "@/models/position";
 import { isNearGreece, parseCoordinates } from "@/utils/coordinates";
+import { LocationFailureNotice } from "@/views/discover/LocationFailureNotice";
+import { useRequestLocation } from "@/views/discover/usePhoneLocation";
 import { type FieldForm, setFormPosition } from "./fieldForm";
-import { usePositionRequest } from "./usePositionRequest";
 
 interface PositionInputProps {
   form: FieldForm;
@@ -24,11 +25,17 @@ export const PositionInput = ({
 }: PositionInputProps): ReactElement => {
   const { t } = useTranslation();
   const { hasTiles } = useDeviceServices().map;
-  const { requestPosition, isLocating, permissionNotice } = usePositionRequest();
+  const locationRequest = useRequestLocation();
 
   const validateCoordinates = (text: string): string | undefined => {
     const { error } = parseCoordinates(text);
     return error && t(`field.editor.coordinatesErrors.${error}`);
+  };
+
+  const applyPhonePosition = (phonePosition: Position | null): void => {
+    if (phonePosition) {
+      setFormPosition(form, phonePosition);
+    }
   };
 
   return (
@@ -51,12 +58,14 @@ export const PositionInput = ({
         )}
         <Chip
           icon={LocateFixed}
-          title={t(isLocating ? "field.editor.locating" : "field.editor.useMyLocation")}
-          disabled={isLocating}
-          onPress={() => requestPosition((phonePosition) => setFormPosition(form, phonePosition))}
+          title={t(
+            locationRequest.isPending ? "discover.location.locating" : "discover.location.use",
+          )}
+          disabled={locationRequest.isPending}
+          onPress={() => locationRequest.mutate(undefined, { onSuccess: applyPhonePosition })}
         />
       </Row>
-      {permissionNotice}
+      <LocationFailureNotice request={locationRequest} />
       {position && !isNearGreece(position) && (
         <Notice icon={TriangleAlert} color="warning" message={t("field.editor.outsideGreece")} />
       )}
