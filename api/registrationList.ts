@@ -9,7 +9,14 @@ import {
 import { useDeviceServices } from "@/device/services";
 import { sendRequest } from "./client";
 import { cursorPagination, flattenPages } from "./queryClient";
-import type { Event, RegistrationList, RegistrationReference, RegistrationStatus } from "./schema";
+import type {
+  Event,
+  OrganizerRegistration,
+  RegistrationList,
+  RegistrationReference,
+  RegistrationStatus,
+  RegistrationStatusCounts,
+} from "./schema";
 
 const PAGE_SIZE = 50;
 
@@ -18,7 +25,10 @@ export interface RegistrationFilter {
   search?: string;
 }
 
-type LoadedRegistrations = Partial<RegistrationList> & Pick<RegistrationList, "items">;
+interface LoadedRegistrations {
+  items: OrganizerRegistration[];
+  statusCounts: RegistrationStatusCounts | undefined;
+}
 
 const mergePages = (data: InfiniteData<RegistrationList>): LoadedRegistrations => ({
   items: flattenPages(data),

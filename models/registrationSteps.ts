@@ -27,9 +27,11 @@ export const buildRegistrationSteps = (registration: Registration): Registration
   const currentIndex = stepNames[status].indexOf(status);
 
   return stepNames[status].flatMap((name, index): RegistrationStep[] => {
-    const time = latestTimes.get(name);
+    const changedAt = latestTimes.get(name);
+    // A review that began with the registration would only repeat the time of "sent".
+    const time = name === "pending" && changedAt === createdAt ? undefined : changedAt;
     if (index < currentIndex) {
-      return time ? [{ name, state: "completed", time }] : [];
+      return changedAt ? [{ name, state: "completed", time }] : [];
     }
     return index === currentIndex
       ? [{ name: getDisplayStatus(registration), state: "current", time }]

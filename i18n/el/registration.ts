@@ -13,7 +13,6 @@ export const registration: typeof english = {
   paidAtField: "στο πεδίο",
   yourRegistration: "Η συμμετοχή σου",
   history: "Ιστορικό",
-  notYet: "όχι ακόμη",
   quote: "«{{text}}»",
   headings: {
     pending: "Περιμένεις τον διοργανωτή",
@@ -32,6 +31,7 @@ export const registration: typeof english = {
     rejected: "Απόρριψη",
     cancelled: "Ακύρωση",
   },
+  stepStates: { completed: "έγινε", current: "τώρα", upcoming: "όχι ακόμη" },
   nextActions: {
     pending: "Δεν χρειάζεται να κάνεις κάτι. Η απόφαση θα φανεί εδώ μόλις βγει.",
     waitlisted: "Όταν ανοίξει θέση, την παίρνει αυτόματα ο πρώτος στη σειρά.",
@@ -135,7 +135,7 @@ export const registration: typeof english = {
   announcements: {
     seeAll: "Όλες ({{total}})",
     label: "Νέα ανακοίνωση",
-    example: "Η βόρεια πύλη είναι κλειστή. Μπείτε από το εκκλησάκι.",
+    placeholder: "Τι πρέπει να ξέρουν οι παίκτες;",
     hint: "Πηγαίνει σε όσους αναμένουν, έχουν εγκριθεί ή έχουν κάνει check-in.",
     send: "Αποστολή ανακοίνωσης",
     confirmTitle_zero: "Να αναρτηθεί για όσους δηλώσουν;",

@@ -11,7 +11,6 @@ export const registration = {
   paidAtField: "Paid at the field",
   yourRegistration: "Your registration",
   history: "Status history",
-  notYet: "not yet",
   quote: "“{{text}}”",
   headings: {
     pending: "Waiting for the organizer",
@@ -30,6 +29,7 @@ export const registration = {
     rejected: "Rejected",
     cancelled: "Cancelled",
   },
+  stepStates: { completed: "done", current: "now", upcoming: "not yet" },
   nextActions: {
     pending: "Nothing to do for now. The decision shows here as soon as it's made.",
     waitlisted: "When a place opens, the first in line gets it automatically.",
@@ -133,7 +133,7 @@ export const registration = {
   announcements: {
     seeAll: "See all {{total}}",
     label: "New announcement",
-    example: "The north gate is closed. Use the entrance by the chapel.",
+    placeholder: "What should the players know?",
     hint: "Goes to every pending, approved and checked-in player.",
     send: "Send announcement",
     confirmTitle_zero: "Post it for future players?",

@@ -65,7 +65,7 @@ const Announcements = ({ event, query }: AnnouncementsProps): ReactElement => {
             validate={validateText}
             multiline
             label={t("registration.announcements.label")}
-            placeholder={t("registration.announcements.example")}
+            placeholder={t("registration.announcements.placeholder")}
             hint={t("registration.announcements.hint")}
           />
         )}

@@ -31,7 +31,7 @@ const StatusCard = ({ event, registration, now }: StatusCardProps): ReactElement
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <Row wrap gap="sm" justify="space-between" aria-live="polite">
         <Text variant="rowTitle" role="heading">
           {isPublished ? t(`registration.headings.${status}`) : t("registration.yourRegistration")}
@@ -53,7 +53,7 @@ const StatusCard = ({ event, registration, now }: StatusCardProps): ReactElement
           title={t("registration.history")}
           onPress={() => setOpenSheet("history")}
         />
-        {/* The footer offers the cancellation until the ticket takes its position there. */}
+        {/* While the registration is pending, this action is in the footer. */}
         {status === "approved" && isOpen && (
           <TextButton
             color="error"
@@ -90,6 +90,5 @@ export const RegistrationCard = ({ event }: { event: Event }): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: 2 },
-  actions: { columnGap: spacing.md, marginTop: -spacing.sm },
+  actions: { columnGap: spacing.md, marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

@@ -32,7 +32,7 @@ export const StatusTracker = ({ registration }: { registration: Registration }):
             flex
             accessible
             role="listitem"
-            aria-label={`${title}: ${timeText ?? t("registration.notYet")}`}
+            aria-label={`${title}: ${timeText ?? t(`registration.stepStates.${state}`)}`}
           >
             <View style={[styles.bar, { backgroundColor: barColors[state] }]} />
             <Text

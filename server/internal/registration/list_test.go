@@ -31,7 +31,7 @@ func TestStatusFilterKeepsCountsOfAllStatuses(t *testing.T) {
 	server.DecideRegistrations(t, "approved", players[0])
 	server.DecideRegistrations(t, "rejected", players[1])
 	players[2].CancelRegistration(t)
-	storeCheckedInStatus(t, server, players[3])
+	approveAndCheckIn(t, server, players[3])
 
 	list := server.ListEventRegistrations(t, event, url.Values{"status": {"pending"}})
 
@@ -104,7 +104,7 @@ func TestEarlierCheckInCountCoversEarlierEventsOfSameField(t *testing.T) {
 		publishOn(&field, "2027-01-11"), publishOn(&field, "2027-01-12"),
 		publishOn(nil, "2027-01-13"), event, publishOn(&field, "2027-01-24"),
 	} {
-		storeCheckedInStatus(t, server, client.RegisterForEvent(t, attendedEvent))
+		approveAndCheckIn(t, server, client.RegisterForEvent(t, attendedEvent))
 	}
 
 	assert.Equal(t, 2, server.ListEventRegistrations(t, event, nil).Items[0].EarlierCheckInCount)
@@ -121,12 +121,25 @@ func TestListHasAvatarOfPlayer(t *testing.T) {
 	assert.Equal(t, new("/images/"+imageID.String()), server.ListEventRegistrations(t, event, nil).Items[0].AvatarURL)
 }
 
+func TestInviteeWithoutAccountIsListedWithoutUserID(t *testing.T) {
+	t.Parallel()
+	server, event := startWithEvent(t, test.EventOptions{})
+	team := server.CreateTeam(t)
+	invitedAccount := team.InviteAccount(t, server.SignUp(t))
+	team.RegisterMembers(t, event, invitedAccount.MemberID, team.InviteEmail(t, "alex@example.com").ID)
+
+	items := server.ListEventRegistrations(t, event, nil).Items
+
+	userIDs := lo.SliceToMap(items, func(item api.OrganizerRegistration) (string, *uuid.UUID) { return *item.Email, item.UserID })
+	assert.Equal(t, map[string]*uuid.UUID{invitedAccount.User.Email: &invitedAccount.User.ID, "alex@example.com": nil}, userIDs)
+}
+
 func TestReferencesCoverDecidableRegistrationsOldestFirst(t *testing.T) {
 	t.Parallel()
 	server, event := startWithEvent(t, test.EventOptions{})
 	players := registerPlayers(t, server, event, 4)
 	players[1].CancelRegistration(t)
-	storeCheckedInStatus(t, server, players[2])
+	approveAndCheckIn(t, server, players[2])
 	storeTeam(t, server, "Attica Wolves", players[3])
 
 	response := server.Organizer.Get(t, test.BuildEventPath(event, "/registration-references"))

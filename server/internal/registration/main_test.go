@@ -33,10 +33,10 @@ func listStatuses(t *testing.T, players []test.Player) []api.RegistrationStatus 
 	return lo.Map(players, func(player test.Player, _ int) api.RegistrationStatus { return player.GetRegistration(t).Status })
 }
 
-func storeCheckedInStatus(t *testing.T, server *test.Server, player test.Player) {
+func approveAndCheckIn(t *testing.T, server *test.Server, player test.Player) {
 	t.Helper()
-	statement := "UPDATE registrations SET status = 'checked_in' WHERE id = ?"
-	require.NoError(t, server.DB.Exec(statement, player.Registration.ID).Error)
+	server.DecideRegistrations(t, "approved", player)
+	server.CheckInPlayer(t, api.Event{EventSummary: api.EventSummary{ID: player.Registration.EventID}}, player)
 }
 
 // storeTeam assigns the registrations of players to a new team.

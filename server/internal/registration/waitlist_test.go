@@ -81,7 +81,7 @@ func TestUndoneRejectionRestoresWaitlistPosition(t *testing.T) {
 func TestCheckedInPlayerOccupiesCapacity(t *testing.T) {
 	t.Parallel()
 	server, event := startWithEvent(t, test.EventOptions{Capacity: 1, ApprovalMode: "auto"})
-	storeCheckedInStatus(t, server, server.RegisterPlayer(t, event))
+	approveAndCheckIn(t, server, server.RegisterPlayer(t, event))
 
 	assert.Equal(t, new(1), server.RegisterPlayer(t, event).Registration.WaitlistPosition)
 }

@@ -42,6 +42,7 @@ export const RegistrationRow = ({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { status, waitlistPosition, createdAt } = registration;
+  const hasBadge = showsStatus || waitlistPosition !== undefined;
 
   return (
     <Row align="stretch">
@@ -63,13 +64,13 @@ export const RegistrationRow = ({
       )}
       <Pressable onPress={onOpen} style={styles.content}>
         <PlayerSummary registration={registration} maxNameLines={2}>
-          {(showsStatus || waitlistPosition !== undefined) && (
+          {hasBadge && (
             <Row style={styles.badge}>
               <RegistrationBadge {...registration} />
             </Row>
           )}
         </PlayerSummary>
-        <Text variant="caption">{formatCompactAge(t, createdAt, now)}</Text>
+        {!hasBadge && <Text variant="caption">{formatCompactAge(t, createdAt, now)}</Text>}
       </Pressable>
     </Row>
   );

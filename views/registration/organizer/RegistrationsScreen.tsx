@@ -29,7 +29,9 @@ export const RegistrationsScreen = ({ eventId }: { eventId: string }): ReactElem
     <Screen
       title={t("organize.registrations")}
       subtitle={eventQuery.data?.title}
-      actions={eventQuery.data && <ExportButton event={eventQuery.data} />}
+      actions={
+        eventQuery.data?.viewerRole === "organizer" && <ExportButton event={eventQuery.data} />
+      }
     >
       <QueryView query={eventQuery}>
         {(event) => <RegistrationList event={event} refetchEvent={eventQuery.refetch} />}
