@@ -1,11 +1,6 @@
 import type { Event, GrenadeKind, GrenadeRule, WeaponCategory, WeaponRule } from "@/api/schema";
-import {
-  GRENADE_KINDS,
-  GRENADE_TYPES,
-  REFERENCE_BB_WEIGHT_G,
-  WEAPON_CATEGORIES,
-  calculateJoules,
-} from "./rules";
+import { GRENADE_KINDS, GRENADE_TYPES, WEAPON_CATEGORIES } from "./rules";
+import { deriveJoules } from "./weaponRuleForm";
 
 export type EventRules = Pick<Event, "weaponRules" | "grenadeRules">;
 
@@ -48,7 +43,7 @@ const createWeaponRule = (
 ): WeaponRule => ({
   category,
   maxFps,
-  maxJoules: calculateJoules(maxFps, REFERENCE_BB_WEIGHT_G),
+  maxJoules: deriveJoules(maxFps),
   minEngagementM,
   magCapacity,
 });

@@ -51,5 +51,6 @@ export const createTimeAxis = (
 export const getAxisFraction = ({ date, startHour, endHour }: TimeAxis, instant: string): number =>
   Math.min(Math.max((getHourOffset(date, instant) - startHour) / (endHour - startHour), 0), 1);
 
-export const isOnAxis = (axis: TimeAxis, { arrivalAt, endAt }: TimeRange): boolean =>
-  getAxisFraction(axis, arrivalAt) < getAxisFraction(axis, endAt);
+/** Returns the fraction of `axis` that `range` covers. */
+export const getWidthFraction = (axis: TimeAxis, range: TimeRange): number =>
+  getAxisFraction(axis, range.endAt) - getAxisFraction(axis, range.arrivalAt);

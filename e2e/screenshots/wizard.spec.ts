@@ -75,6 +75,7 @@ test("field, date and step 2", async ({ page, t, captureScreen }) => {
   await captureScreen("wizard-date");
 
   await page.getByRole("dialog").getByText("20", { exact: true }).click();
+  await page.getByRole("dialog").waitFor({ state: "detached" });
   await pressButton(page, t("common.next"));
   await page.getByText(t("wizard.rules.sources.lastEvent")).waitFor();
   await captureScreen("wizard-rules");
@@ -87,9 +88,9 @@ test("field, date and step 2", async ({ page, t, captureScreen }) => {
     page,
     t("wizard.rules.editNote", { rule: t("wizard.rules.grenades.grenade.gas") }),
   );
-  await page.getByLabel(t("wizard.rules.note")).fill(t("wizard.rules.noteExample"));
   await captureScreen("wizard-grenade-note");
 
+  await page.getByLabel(t("wizard.rules.note")).fill(t("wizard.rules.noteExample"));
   await pressSheetButton(page, t("common.done"));
   await scrollToHeading(page, t("event.grenadesAndLaunchers"));
   await captureScreen("wizard-grenades");
@@ -141,6 +142,13 @@ test("duplicate and edit a published event", async ({ page, t, captureScreen }) 
   await page.goto(`/events/${event.id}/edit`);
   await page.getByText(t("wizard.bookings.available")).waitFor();
   await captureScreen("wizard-edit-published");
+});
+
+test("a cancelled event cannot be edited", async ({ page, t, captureScreen }) => {
+  const event = await findDemoEvent("Convoy Escort", "past");
+  await openApp(page, await getDemoAccount("organizer"), `/events/${event.id}/edit`);
+  await page.getByText(t("wizard.closedTitle")).waitFor();
+  await captureScreen("wizard-closed");
 });
 
 test("no field", async ({ page, t, captureScreen }) => {

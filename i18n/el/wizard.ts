@@ -52,7 +52,7 @@ export const wizard: typeof english = {
   },
   schedule: {
     title: "Πρόγραμμα",
-    hint: "Ώρα Ελλάδας. Γράψε την ή πάτησε μια φάση για να διαλέξεις ώρα και ημέρα.",
+    hint: "Γράψε την ώρα ή πάτησε μια φάση για να διαλέξεις ώρα και ημέρα. Οι ώρες είναι Ελλάδας.",
     timeOf: "Ώρα: {{phase}}",
     pickTime: "{{phase}}, {{date}}: επιλογή από λίστα",
     sameDay: "Ίδια ημέρα",
@@ -84,7 +84,6 @@ export const wizard: typeof english = {
   bookings: {
     thisEvent: "Δικό σου",
     booked: "Κράτηση",
-    overlap: "Συμπίπτει",
     checking: "Έλεγχος κρατήσεων…",
     checkFailed: "Ο έλεγχος κρατήσεων απέτυχε",
     incomplete: "Χρειάζεται τομέα και σωστές ώρες",

@@ -50,7 +50,7 @@ export const wizard = {
   },
   schedule: {
     title: "Schedule",
-    hint: "Greek time. Type it, or tap a phase to pick its time and day.",
+    hint: "Type a time, or tap a phase to pick its time and day. All times are local to Greece.",
     timeOf: "{{phase}} time",
     pickTime: "{{phase}}, {{date}}: pick from a list",
     sameDay: "Same day",
@@ -81,7 +81,6 @@ export const wizard = {
   bookings: {
     thisEvent: "This event",
     booked: "Booked",
-    overlap: "Overlap",
     checking: "Checking bookings…",
     checkFailed: "Couldn't check bookings",
     incomplete: "Needs a part and valid times",

@@ -1,24 +1,20 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { type ColorName, Column, Row, Text, radii, useTheme } from "@/components";
+import { StyleSheet, View, type ViewStyle } from "react-native";
+import { Column, Icon, Row, Text, radii, useTheme } from "@/components";
 import type { TimeRange } from "@/models/schedule";
-import { type TimeAxis, getAxisFraction } from "@/models/timeAxis";
+import { type TimeAxis, getAxisFraction, getWidthFraction } from "@/models/timeAxis";
 import { addDays } from "@/utils/athensTime";
 import { useFormatter } from "@/utils/formatter";
 import { formatTwoDigits } from "@/utils/parseTime";
 
-/** A bar narrower than this fraction of the axis has no room for a title. */
-const MIN_TITLED_FRACTION = 0.3;
-
-const barColors = {
-  booking: { background: "border", foreground: "text" },
-  event: { background: "accent", foreground: "onAccent" },
-  overlap: { background: "error", foreground: "background" },
-} satisfies Record<string, { background: ColorName; foreground: ColorName }>;
+// The fractions of the axis that a bar needs for its content on a 320-point screen.
+const MIN_TITLE_FRACTION = 0.35;
+const MIN_ICON_FRACTION = 0.1;
+const TICK_WIDTH = 28;
 
 export interface ChartBar {
-  kind: keyof typeof barColors;
+  kind: "booking" | "event";
   range: TimeRange;
   title?: string;
 }
@@ -27,33 +23,41 @@ export interface ChartRow {
   label: string;
   /** Read by screen readers in place of the bars. */
   description: string;
-  /** Later bars cover earlier ones. */
   bars: ChartBar[];
-  /** Drawn over `bars`, which then lose the titles that an overlap would cover. */
+  /** Drawn over `bars`, which then have no titles, since an overlap could cover them. */
   overlaps: TimeRange[];
 }
 
+const getBarPosition = (axis: TimeAxis, range: TimeRange): ViewStyle => ({
+  left: `${getAxisFraction(axis, range.arrivalAt) * 100}%`,
+  width: `${getWidthFraction(axis, range) * 100}%`,
+});
+
 const Bar = ({ axis, kind, range, title }: ChartBar & { axis: TimeAxis }): ReactElement => {
   const { colors } = useTheme();
-  const { background, foreground } = barColors[kind];
-  const startFraction = getAxisFraction(axis, range.arrivalAt);
-  const widthFraction = getAxisFraction(axis, range.endAt) - startFraction;
+  const colorStyle =
+    kind === "event"
+      ? { backgroundColor: colors.accent }
+      : { backgroundColor: colors.border, borderColor: colors.textSecondary, borderWidth: 1 };
 
   return (
-    <View
-      style={[
-        styles.bar,
-        {
-          left: `${startFraction * 100}%`,
-          width: `${widthFraction * 100}%`,
-          backgroundColor: colors[background],
-        },
-      ]}
-    >
-      {widthFraction >= MIN_TITLED_FRACTION && (
-        <Text variant="badge" color={foreground} align="center" numberOfLines={1}>
+    <View style={[styles.bar, styles.rounded, getBarPosition(axis, range), colorStyle]}>
+      {getWidthFraction(axis, range) >= MIN_TITLE_FRACTION && (
+        <Text variant="badge" color={kind === "event" ? "onAccent" : "text"} numberOfLines={1}>
           {title}
         </Text>
+      )}
+    </View>
+  );
+};
+
+const Overlap = ({ axis, range }: { axis: TimeAxis; range: TimeRange }): ReactElement => {
+  const { colors } = useTheme();
+
+  return (
+    <View style={[styles.bar, getBarPosition(axis, range), { backgroundColor: colors.error }]}>
+      {getWidthFraction(axis, range) >= MIN_ICON_FRACTION && (
+        <Icon icon={TriangleAlert} color="background" size={14} />
       )}
     </View>
   );
@@ -64,9 +68,9 @@ const Ticks = ({ axis }: { axis: TimeAxis }): ReactElement => {
   const showsWeekdays = axis.endHour - axis.startHour >= 24;
 
   return (
-    <Row flex justify="space-between">
+    <Row flex justify="space-between" style={styles.ticks}>
       {axis.tickHours.map((hour) => (
-        <Column key={hour} align="center">
+        <Column key={hour} align="center" style={styles.tick}>
           <Text variant="badge" weight="regular" color="textSecondary">
             {formatTwoDigits(hour % 24)}
           </Text>
@@ -81,14 +85,12 @@ const Ticks = ({ axis }: { axis: TimeAxis }): ReactElement => {
   );
 };
 
-export const BookingChart = ({
-  axis,
-  rows,
-}: {
+interface BookingChartProps {
   axis: TimeAxis;
   rows: ChartRow[];
-}): ReactElement => {
-  const { t } = useTranslation();
+}
+
+export const BookingChart = ({ axis, rows }: BookingChartProps): ReactElement => {
   const { colors } = useTheme();
 
   return (
@@ -98,23 +100,17 @@ export const BookingChart = ({
           <Text variant="caption" color="text" numberOfLines={2} style={styles.label}>
             {label}
           </Text>
-          <View style={[styles.track, { backgroundColor: colors.background }]}>
-            {bars.map((bar, barIndex) => (
+          <View style={[styles.track, styles.rounded, { backgroundColor: colors.background }]}>
+            {bars.map((bar, index) => (
               <Bar
-                key={barIndex}
+                key={index}
                 axis={axis}
                 {...bar}
                 title={overlaps.length === 0 ? bar.title : undefined}
               />
             ))}
-            {overlaps.map((range, overlapIndex) => (
-              <Bar
-                key={overlapIndex}
-                axis={axis}
-                kind="overlap"
-                range={range}
-                title={t("wizard.bookings.overlap")}
-              />
+            {overlaps.map((range, index) => (
+              <Overlap key={index} axis={axis} range={range} />
             ))}
           </View>
         </Row>
@@ -128,14 +124,11 @@ export const BookingChart = ({
 };
 
 const styles = StyleSheet.create({
-  chart: { gap: 6, paddingHorizontal: 14, paddingTop: 14, paddingBottom: 10 },
+  chart: { gap: 6, padding: 14, paddingRight: 18, paddingBottom: 10 },
   label: { width: 80, flexShrink: 0 },
-  track: { flex: 1, height: 28, overflow: "hidden", borderRadius: radii.badge },
-  bar: {
-    position: "absolute",
-    top: 0,
-    bottom: 0,
-    justifyContent: "center",
-    borderRadius: radii.badge,
-  },
+  track: { flex: 1, height: 28, overflow: "hidden" },
+  bar: { position: "absolute", top: 0, bottom: 0, alignItems: "center", justifyContent: "center" },
+  rounded: { borderRadius: radii.badge },
+  ticks: { marginHorizontal: -TICK_WIDTH / 2 },
+  tick: { minWidth: TICK_WIDTH },
 });

@@ -74,6 +74,42 @@ describe("a new event", () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  test("takes a time from the picker", async () => {
+    await renderApp("/events/new", { api: createApi() });
+
+    await pressText("End");
+    await pressText("17");
+    await pressText("45");
+
+    expect(screen.getByLabelText("End time")).toHaveDisplayValue("17:45");
+  });
+
+  test("is not published by a double tap on Next", async () => {
+    const api = await openRulesStep();
+
+    await pressText("Publish");
+
+    expect(api.listRequests("POST /events")).toEqual([]);
+  });
+
+  test("is not published by Save draft", async () => {
+    const api = await openRulesStep();
+
+    await pressText("Save draft");
+
+    expect(screen).toHavePathname("/events/event-1/manage");
+    expect(api.listRequests("POST /events/{eventId}/publish")).toEqual([]);
+  });
+
+  test("starts empty after the previous one was saved", async () => {
+    await openRulesStep();
+    await pressText("Save draft");
+
+    act(() => router.push("/events/new"));
+
+    expect(await screen.findByLabelText("Title")).toHaveDisplayValue("");
+  });
+
   test("takes the nearest free time before it is published", async () => {
     await renderApp("/events/new", { api: createApi({ bookings: [buildBooking()] }) });
 
@@ -171,7 +207,16 @@ describe("an edited event", () => {
     expect(await screen.findByText("Free at this time")).toBeOnTheScreen();
   });
 
-  test("keeps room for its approved players", async () => {
+  test("cannot go to step 2 as a draft whose start has passed", async () => {
+    const api = createApi({ event: buildOwnEvent({ status: "draft" }) });
+
+    await renderApp("/events/event-1/edit", { api, now: "2027-01-17T09:00:00Z" });
+
+    expect(await screen.findByText(/That time has passed/)).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Next" })).toBeDisabled();
+  });
+
+  test("refuses a capacity below occupiedCount", async () => {
     await openEditor({ event: buildOwnEvent({ occupiedCount: 62 }) });
 
     await typeText("Capacity", "61");

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { FieldPart } from "@/api/schema";
 import { Chip, InputError, ListGroup, Row, Section, spacing } from "@/components";
 import { listOverlaps } from "@/models/bookingConflicts";
-import { createTimeAxis, isOnAxis } from "@/models/timeAxis";
+import { createTimeAxis, getWidthFraction } from "@/models/timeAxis";
 import { useFormatter } from "@/utils/formatter";
 import { AvailabilityStatus } from "./AvailabilityStatus";
 import { BookingChart, type ChartBar, type ChartRow } from "./BookingChart";
@@ -18,7 +18,8 @@ const PartBookingsChart = ({ wizard }: { wizard: WizardState }): ReactElement =>
   const { formatTimeRange } = useFormatter();
   const { values, field, timeRange, bookingsQuery } = wizard;
   const axis = createTimeAxis(values.schedule.date, timeRange, bookingsQuery.data ?? []);
-  const visibleBookings = bookingsQuery.data?.filter((booking) => isOnAxis(axis, booking)) ?? [];
+  const visibleBookings =
+    bookingsQuery.data?.filter((booking) => getWidthFraction(axis, booking) > 0) ?? [];
 
   const buildRow = (part: FieldPart): ChartRow => {
     const bookings = visibleBookings.filter((booking) => booking.fieldPartId === part.id);

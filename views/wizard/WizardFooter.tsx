@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, ScreenFooter } from "@/components";
+import { useDebouncedValue } from "@/utils/useDebouncedValue";
 import type { WizardState } from "./useEventWizard";
 import type { SubmitAction, WizardSubmission } from "./useWizardSubmission";
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export type WizardStep = "duplicate" | "details" | "rules";
 
@@ -20,8 +23,10 @@ export const WizardFooter = ({
   onNext,
 }: WizardFooterProps): ReactElement => {
   const { t } = useTranslation();
-  const canSaveDraft = validSchedule !== null && pendingAction === null;
-  const canContinue = canSaveDraft && !isInPast;
+  // Publish appears where Next was, so a double tap on Next would publish unseen rules.
+  const isNewStep = useDebouncedValue(step, DOUBLE_TAP_INTERVAL_MS) !== step;
+  const canSaveDraft = validSchedule !== null;
+  const canContinue = canSaveDraft && !isInPast && !isNewStep;
 
   const renderSubmitButton = (
     action: SubmitAction,
@@ -38,15 +43,13 @@ export const WizardFooter = ({
     />
   );
 
+  if (pendingAction) {
+    return <ScreenFooter>{renderSubmitButton(pendingAction, "primary")}</ScreenFooter>;
+  }
   if (step === "duplicate") {
     return (
       <ScreenFooter>
-        <Button
-          variant="secondary"
-          title={t("wizard.editDetails")}
-          disabled={pendingAction !== null}
-          onPress={onNext}
-        />
+        <Button variant="secondary" title={t("wizard.editDetails")} onPress={onNext} />
         {renderSubmitButton("publish", "primary")}
       </ScreenFooter>
     );
