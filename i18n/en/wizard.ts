@@ -50,7 +50,7 @@ export const wizard = {
   },
   schedule: {
     title: "Schedule",
-    hint: "Type a time, or tap a phase to pick its time and day. All times are local to Greece.",
+    hint: "Type 930 for 09:30, or tap a phase to pick its time and day. All times are local to Greece.",
     timeOf: "{{phase}} time",
     pickTime: "{{phase}}, {{date}}: pick from a list",
     sameDay: "Same day",
