@@ -18,7 +18,7 @@ import {
 const MINUTES_PER_DAY = 24 * 60;
 const HOUR_MS = 3_600_000;
 
-export interface PhaseInput {
+interface PhaseInput {
   /** The Athens time as typed. */
   time: string;
   /** Days after `ScheduleForm.date`; always 0 for `arrivalAt`. */
