@@ -35,7 +35,7 @@ export const discover = {
   empty: {
     message: "Games appear here as soon as they are published. Do you run a field?",
     organize: "Organize a game",
-    radiusMessage: "Widen the distance, or see what's on across Greece.",
+    radiusMessage: "Widen the distance, or see what is being played in the rest of Greece.",
     filteredTitle: "No open events match",
     filteredMessage: "Try another date or field.",
     clearFilters: "Clear filters",
@@ -43,7 +43,8 @@ export const discover = {
   origin: {
     active: "Distances are measured from here",
     fallback: "Used when location is off",
-    missingHint: "To search by distance, use your location or set a home position.",
+    missingHint:
+      "You are seeing all of Greece. To search by distance, use your location or set a home position.",
   },
   location: {
     title: "Your location",

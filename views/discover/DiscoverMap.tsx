@@ -54,8 +54,12 @@ export const DiscoverMap = ({ search }: { search: DiscoverSearch }): ReactElemen
     if (fields.length > 1 && getClusterZoom(region) < MAX_CLUSTER_ZOOM) {
       clearSelection();
       cameraRef.current?.moveToRegion(fitRegion(fields, MIN_CLUSTER_DELTA_DEGREES));
-    } else {
-      setSelectedFieldId(fields[(findSelectedIndex(cluster) + 1) % fields.length]?.id);
+      return;
+    }
+    setSelectedFieldId(fields[(findSelectedIndex(cluster) + 1) % fields.length]?.id);
+    // On a small phone the card covers most of the lower half.
+    if (cluster.position.lat < region.lat) {
+      cameraRef.current?.moveToRegion({ ...region, ...cluster.position });
     }
   };
 

@@ -15,7 +15,7 @@ export const LocationPrompt = ({ onSetHome }: { onSetHome: () => void }): ReactE
   const locationRequest = useRequestLocation();
 
   return (
-    <Card style={styles.card}>
+    <Card style={{ gap: 0, paddingBottom: locationRequest.isError ? spacing.md : spacing.xs }}>
       <Column style={styles.text}>
         <Text variant="rowTitle">{t("discover.location.promptTitle")}</Text>
         <Text variant="caption">{t("discover.location.promptMessage")}</Text>
@@ -42,8 +42,7 @@ export const LocationPrompt = ({ onSetHome }: { onSetHome: () => void }): ReactE
 };
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: spacing.xs },
   text: { marginRight: spacing.xl },
-  actions: { columnGap: spacing.xl },
+  actions: { columnGap: spacing.md },
   dismiss: { position: "absolute", top: 2, right: 0 },
 });

@@ -37,19 +37,21 @@ export const RadiusFilterSheet = ({
 
   return (
     <Sheet title={t("discover.distance")} onClose={onClose}>
-      <Row wrap role="radiogroup" style={{ columnGap: spacing.sm }}>
-        {RADIUS_OPTIONS_KM.map((radiusKm) => (
-          <Chip
-            key={radiusKm}
-            role="radio"
-            title={radiusKm ? formatDistance(radiusKm) : t("discover.allOfGreece")}
-            isSelected={radiusKm === (params.radiusKm ?? null)}
-            disabled={radiusKm !== null && !position}
-            onPress={() => selectRadius(radiusKm)}
-          />
-        ))}
-      </Row>
-      {!position && <Text color="textSecondary">{t("discover.origin.missingHint")}</Text>}
+      {position ? (
+        <Row wrap role="radiogroup" style={{ columnGap: spacing.sm }}>
+          {RADIUS_OPTIONS_KM.map((radiusKm) => (
+            <Chip
+              key={radiusKm}
+              role="radio"
+              title={radiusKm ? formatDistance(radiusKm) : t("discover.allOfGreece")}
+              isSelected={radiusKm === (params.radiusKm ?? null)}
+              onPress={() => selectRadius(radiusKm)}
+            />
+          ))}
+        </Row>
+      ) : (
+        <Text color="textSecondary">{t("discover.origin.missingHint")}</Text>
+      )}
       <ListGroup>
         {usesPhone ? (
           <ListRow

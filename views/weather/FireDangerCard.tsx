@@ -34,7 +34,7 @@ export const FireDangerCard = ({ weather }: { weather: FieldWeather }): ReactEle
   const { fireDanger, recentRainMm } = weather;
 
   return (
-    <Card style={styles.card}>
+    <Card style={{ paddingBottom: 2 }}>
       <Row wrap gap="sm" justify="space-between">
         <Row gap="sm">
           <Icon icon={Flame} />
@@ -64,7 +64,6 @@ export const FireDangerCard = ({ weather }: { weather: FieldWeather }): ReactEle
 };
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: 2 },
   gauge: { gap: 3, height: THUMB_SIZE },
   band: { flex: 1, height: 8, borderRadius: radii.pill },
   thumbTrack: { position: "absolute", left: 0, right: THUMB_SIZE },
