@@ -146,7 +146,7 @@ describe("list", () => {
       event: buildEvent({ title: id, ...eventOverrides }),
     });
     const latestFirst = [
-      buildTicket("later", "approved"),
+      buildTicket("later", "approved", { startAt: "2027-01-17T12:00:00Z" }),
       buildTicket("valid", "approved"),
       buildTicket("pending", "pending"),
       buildTicket("cancelled", "approved", { status: "cancelled" }),

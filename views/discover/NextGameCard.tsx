@@ -2,23 +2,19 @@ import { router } from "expo-router";
 import QrCode from "lucide-react-native/icons/qr-code";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { PlayerRegistration } from "@/api/schema";
 import { useMyRegistrations } from "@/api/tickets";
 import { Icon, Pressable, Row, Text, radii, spacing } from "@/components";
-import { getEventStatus } from "@/models/event";
+import { getTicketValidity } from "@/models/registration";
 import { formatTime, getDayOffset } from "@/utils/athensTime";
 import { useNow } from "@/utils/useNow";
 import { EventBanner } from "@/views/event/EventBanner";
-
-const hasValidTicket = ({ status, event }: PlayerRegistration, now: number): boolean =>
-  (status === "approved" || status === "checked_in") && getEventStatus(event, now) === "published";
 
 /** The soonest event for which the player holds a valid ticket. It opens that ticket. */
 export const NextGameCard = (): ReactElement | null => {
   const { t } = useTranslation();
   const now = useNow();
-  const registration = useMyRegistrations().data?.find((candidate) =>
-    hasValidTicket(candidate, now),
+  const registration = useMyRegistrations().data?.find(
+    (candidate) => getTicketValidity(candidate, now) === "valid",
   );
 
   if (!registration) {
