@@ -43,5 +43,5 @@ export const weather = {
   availableFrom: "Forecast from {{date}}",
   pyrotechnicsTitle: "Pyrotechnics in high fire danger",
   pyrotechnicsMessage:
-    "This game allows pyrotechnics, and our estimate for {{date}} is high or worse. Check Civil Protection's daily map first.",
+    "That is our estimate for {{date}}. Check Civil Protection's daily map before using any.",
 };

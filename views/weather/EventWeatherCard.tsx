@@ -26,7 +26,7 @@ const DaySummary = ({ day }: { day: WeatherDay }): ReactElement => {
           </Text>
         )}
       </Row>
-      <Row style={styles.summary}>
+      <Row align="flex-start" style={styles.summary}>
         {band && <View style={[styles.dot, { backgroundColor: fireDangerColors[band].fill }]} />}
         <Text variant="caption" color="text">
           {t(`weather.bandSummaries.${band ?? "unavailable"}`)}
@@ -80,5 +80,5 @@ export const EventWeatherCard = ({ event }: { event: Event }): ReactElement | nu
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.xs },
   summary: { columnGap: 6 },
-  dot: { width: 9, height: 9, borderRadius: radii.pill },
+  dot: { width: 9, height: 9, marginTop: 5, borderRadius: radii.pill },
 });
