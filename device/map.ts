@@ -9,7 +9,7 @@ export interface MapPolygon {
   strokeColor: string;
   /** #rrggbbaa */
   fillColor: string;
-  /** Google Maps on iOS draws a solid line regardless. */
+  /** Google Maps draws a solid line regardless: its native polygon takes no dash pattern. */
   isDashed?: boolean;
 }
 

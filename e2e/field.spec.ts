@@ -1,5 +1,5 @@
 import { createAccount, createField, publishEvent, sendRequest } from "./support/api";
-import { dragMarker, tapMap } from "./support/fieldEditor";
+import { dragMarker, dragPointer, tapMap } from "./support/fieldEditor";
 import { expect, openApp, pressButton, pressSheetButton, test } from "./support/fixtures";
 
 const selectOption = (page, name) => page.getByRole("radio", { name, exact: true }).click();
@@ -77,6 +77,22 @@ test("dragging a vertex moves it alone and keeps the part ids", async ({ page })
   const movedVertex = [expect.closeTo(24.902, 4), expect.closeTo(35.203, 4)];
   expect(savedField.boundary.coordinates).toEqual([ring.with(2, movedVertex)]);
   expect(savedField.parts).toEqual(field.parts);
+});
+
+test("the position is picked on a map that was zoomed and panned", async ({ page }) => {
+  const owner = await createAccount();
+  await openApp(page, owner, `/fields/${(await createField(owner)).id}/edit`);
+  await pressButton(page, "Pick on map");
+  const pin = page.getByRole("img", { name: "Field position" });
+
+  await pin.hover();
+  await page.mouse.wheel(0, 480);
+  await dragPointer(page, { x: 100, y: 200 }, 78, 0);
+  await tapMap(page, [0.5, 0.5]);
+  await pressButton(page, "Done");
+
+  // The map is now 0.02 degrees wide, and it moved by a fifth of that.
+  expect((await saveField(page, owner)).lng).toBeCloseTo(24.896, 3);
 });
 
 test("a field is deleted only after its upcoming event is cancelled", async ({ page }) => {

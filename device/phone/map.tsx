@@ -62,21 +62,13 @@ const GoogleMarker = ({ marker, zIndex }: { marker: MapMarker; zIndex: number })
 };
 
 const renderPolygon = (polygon: MapPolygon, zIndex: number): ReactElement | null => {
-  const { id, vertices, strokeColor, fillColor, isDashed } = polygon;
+  const { id, vertices, strokeColor, fillColor } = polygon;
   const line = { coordinates: vertices.map(convertToLatLng), strokeColor, strokeWidth: 2, zIndex };
 
   if (vertices.length < 3) {
     return vertices.length === 2 ? <Polyline key={id} {...line} /> : null;
   }
-  return (
-    <Polygon
-      key={id}
-      {...line}
-      fillColor={fillColor}
-      lineDashPattern={isDashed ? [18, 12] : undefined}
-      tappable={false}
-    />
-  );
+  return <Polygon key={id} {...line} fillColor={fillColor} tappable={false} />;
 };
 
 const GoogleMapView = ({ ref, ...props }: MapViewProps): ReactElement => {

@@ -10,14 +10,17 @@ export const tapMap = async (page: Page, ...points: [number, number][]) => {
   }
 };
 
-/** Drags the marker `name` by `deltaX` and `deltaY` points. */
-export const dragMarker = async (page: Page, name: string, deltaX: number, deltaY: number) => {
-  const box = await page.getByLabel(name, { exact: true }).boundingBox();
-  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+export const dragPointer = async (page: Page, { x, y }, deltaX: number, deltaY: number) => {
   // A pan gesture measures its translation from the move that activates it.
-  await page.mouse.move(x - 8, y);
+  await page.mouse.move(x - 18, y);
   await page.mouse.down();
   await page.mouse.move(x, y);
   await page.mouse.move(x + deltaX, y + deltaY, { steps: 8 });
   await page.mouse.up();
+};
+
+/** Drags the marker `name` by `deltaX` and `deltaY` points. */
+export const dragMarker = async (page: Page, name: string, deltaX: number, deltaY: number) => {
+  const { x, y, width, height } = await page.getByLabel(name, { exact: true }).boundingBox();
+  await dragPointer(page, { x: x + width / 2, y: y + height / 2 }, deltaX, deltaY);
 };

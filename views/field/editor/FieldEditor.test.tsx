@@ -42,6 +42,25 @@ test("a failed save keeps the input", async () => {
   expect(screen.getByLabelText("Field name")).toHaveDisplayValue("Parnitha Ridge");
 });
 
+test("an unchanged form closes without a question", async () => {
+  await openEditor();
+
+  await pressButton("Close");
+
+  expect(screen.queryByText("Save field")).toBeNull();
+});
+
+test("closing a form with a drawn outline asks first", async () => {
+  await openEditor();
+  await pressButton("Draw part 1");
+  tapMap(southWest, southEast, northEast);
+  await pressButton("Done");
+
+  await pressButton("Close");
+
+  expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+});
+
 test("a duplicate part name is refused under its input", async () => {
   const api = await openEditor();
   fireEvent.changeText(screen.getByLabelText("Name of part 2"), "north forest ");
