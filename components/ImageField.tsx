@@ -1,17 +1,22 @@
 import { useMutation } from "@tanstack/react-query";
 import ImageOff from "lucide-react-native/icons/image-off";
 import ImagePlus from "lucide-react-native/icons/image-plus";
+import Shield from "lucide-react-native/icons/shield";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useDeviceServices } from "@/device/services";
 import { Avatar } from "./Avatar";
 import { Button, IconButton, TextButton } from "./Button";
-import { Column, Row } from "./Layout";
+import { Icon } from "./Icon";
+import { Card, Column, Row } from "./Layout";
 import { Notice } from "./Notice";
 import { ProgressBar } from "./ProgressBar";
 import { Text } from "./Text";
 import { InputError } from "./TextField";
+
+const PREVIEW_SIZE = 76;
 
 interface ImageFieldProps {
   kind: "logo" | "avatar";
@@ -52,12 +57,18 @@ export const ImageField = ({
   return (
     <Column gap="sm">
       <Row gap="lg">
-        <Avatar
-          name={name}
-          imageUri={imageUri}
-          size={76}
-          shape={kind === "logo" ? "square" : "circle"}
-        />
+        {imageUri || name.trim() ? (
+          <Avatar
+            name={name}
+            imageUri={imageUri}
+            size={PREVIEW_SIZE}
+            shape={kind === "logo" ? "square" : "circle"}
+          />
+        ) : (
+          <Card align="center" justify="center" style={styles.placeholder}>
+            <Icon icon={Shield} color="textSecondary" size={30} />
+          </Card>
+        )}
         {uploadProgress === undefined ? (
           <Row flex gap="sm">
             <Button
@@ -95,3 +106,7 @@ export const ImageField = ({
     </Column>
   );
 };
+
+const styles = StyleSheet.create({
+  placeholder: { width: PREVIEW_SIZE, height: PREVIEW_SIZE, borderRadius: PREVIEW_SIZE / 4 },
+});

@@ -46,6 +46,10 @@ test("teams of a player", async ({ page, t, captureScreen }) => {
   await pressButton(page, t("team.search.title"));
   await captureScreen("team-search");
 
+  await page.getByLabel(t("team.search.placeholder")).fill("zzz");
+  await page.getByText(t("team.search.emptyTitle")).waitFor();
+  await captureScreen("team-search-empty");
+
   await page.goto(`/teams/${invitingTeam.id}`);
   await page.getByText(t("team.accept.notice")).waitFor();
   await captureScreen("team-detail-invitee");
@@ -69,6 +73,7 @@ test("team of a captain", async ({ page, t, captureScreen }) => {
 
   await page.goto(`/teams/${team.id}`);
   await pressButton(page, t("team.invite.title"));
+  await page.getByLabel(t("team.invite.label")).click();
   await page
     .getByLabel(t("team.invite.label"))
     .fill("anna@example.com; kostas@example\nlia@example.com");

@@ -84,8 +84,7 @@ export const team = {
   },
   invite: {
     title: "Add by email",
-    message:
-      "Each player gets an invitation. You can register them for games right away, even without an account.",
+    message: "You can register them for games right away, even without an account.",
     label: "Email addresses",
     hint: "Type one, or paste a whole list.",
     invalid_one: "This isn't an email address: {{entries}}",

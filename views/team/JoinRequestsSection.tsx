@@ -9,7 +9,6 @@ import {
   Avatar,
   IconButton,
   ListGroup,
-  ListRow,
   Row,
   Section,
   showErrorToast,
@@ -17,6 +16,7 @@ import {
 } from "@/components";
 import { useFormatter } from "@/utils/formatter";
 import { useNow } from "@/utils/useNow";
+import { WrappingRow } from "./WrappingRow";
 
 const JoinRequestRow = ({ request, now }: { request: JoinRequest; now: number }): ReactElement => {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ const JoinRequestRow = ({ request, now }: { request: JoinRequest; now: number })
       .then(() => showSuccessToast(t(`team.requests.${status}`, { name })), showErrorToast);
 
   return (
-    <ListRow
+    <WrappingRow
       leading={<Avatar name={name} imageUri={buildImageUri(request.avatarUrl)} />}
       title={name}
       subtitle={t("team.requests.asked", { age: formatAge(request.createdAt, now) })}

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { TeamMember, TeamRosterMember } from "@/api/schema";
-import { Badge, Row, Text, spacing } from "@/components";
+import { Badge } from "@/components";
 import { RegistrationBadge } from "@/views/event/RegistrationBadge";
+import { WrappingRow } from "./WrappingRow";
 import { getMemberRowContent } from "./memberRowContent";
 
 interface MemberStatusRowProps {
@@ -10,19 +11,11 @@ interface MemberStatusRowProps {
   badge: ReactNode;
 }
 
-/** Unlike the `trailing` of a ListRow, `badge` moves under a name that leaves it no room. */
 export const MemberStatusRow = ({ member, badge }: MemberStatusRowProps): ReactElement => {
   const { t } = useTranslation();
-  const { leading, title } = getMemberRowContent(member, t);
 
   return (
-    <Row accessible role="group" gap="md" style={{ paddingHorizontal: 14, paddingVertical: 11 }}>
-      {leading}
-      <Row flex wrap justify="space-between" style={{ columnGap: spacing.sm, rowGap: 2 }}>
-        <Text variant="rowTitle">{title}</Text>
-        {badge}
-      </Row>
-    </Row>
+    <WrappingRow accessible role="group" {...getMemberRowContent(member, t)} trailing={badge} />
   );
 };
 

@@ -39,14 +39,52 @@ const skeleton = (
   </>
 );
 
-const TeamSections = ({ team }: { team: Team }): ReactElement => {
+const AboutSection = ({ team }: { team: Team }): ReactElement | null => {
   const { t } = useTranslation();
-  const { id, viewerRole, description } = team;
+
+  return team.description === "" ? null : (
+    <Section title={t("team.about")}>
+      <Card>
+        <Text selectable>{team.description}</Text>
+      </Card>
+    </Section>
+  );
+};
+
+const CaptainSections = ({ team }: { team: Team }): ReactElement => {
+  const { t } = useTranslation();
 
   return (
     <>
-      <TeamHeading team={team} />
-      {viewerRole === "invitee" && (
+      <Row wrap gap="md">
+        <Button
+          flex
+          icon={TicketPlus}
+          title={t("team.register.title")}
+          onPress={() => router.push(`/teams/${team.id}/register`)}
+        />
+        <Button
+          flex
+          variant="secondary"
+          icon={Lock}
+          title={t("incident.team.title")}
+          onPress={() => router.push(`/teams/${team.id}/incidents`)}
+        />
+      </Row>
+      <JoinRequestsSection requests={team.joinRequests.slice(0, MEMBER_PREVIEW_COUNT)} />
+      <UpcomingEventsSection teamId={team.id} />
+      <MembersSection team={team} />
+      <AboutSection team={team} />
+    </>
+  );
+};
+
+const PlayerSections = ({ team }: { team: Team }): ReactElement => {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      {team.viewerRole === "invitee" && (
         <Notice
           icon={Mail}
           color="info"
@@ -54,7 +92,7 @@ const TeamSections = ({ team }: { team: Team }): ReactElement => {
           message={t("team.accept.noticeHint")}
         />
       )}
-      {viewerRole === "requester" && (
+      {team.viewerRole === "requester" && (
         <Notice
           icon={Clock}
           color="warning"
@@ -62,34 +100,9 @@ const TeamSections = ({ team }: { team: Team }): ReactElement => {
           message={t("team.join.noticeHint")}
         />
       )}
-      {viewerRole === "captain" && (
-        <Row wrap gap="md">
-          <Button
-            flex
-            icon={TicketPlus}
-            title={t("team.register.title")}
-            onPress={() => router.push(`/teams/${id}/register`)}
-          />
-          <Button
-            flex
-            variant="secondary"
-            icon={Lock}
-            title={t("incident.team.title")}
-            onPress={() => router.push(`/teams/${id}/incidents`)}
-          />
-        </Row>
-      )}
-      <JoinRequestsSection requests={team.joinRequests.slice(0, MEMBER_PREVIEW_COUNT)} />
-      {viewerRole === "captain" && <UpcomingEventsSection teamId={id} />}
+      <AboutSection team={team} />
       <MembersSection team={team} />
-      {description !== "" && (
-        <Section title={t("team.about")}>
-          <Card>
-            <Text selectable>{description}</Text>
-          </Card>
-        </Section>
-      )}
-      {viewerRole === "member" && <LeaveTeamRow team={team} />}
+      {team.viewerRole === "member" && <LeaveTeamRow team={team} />}
     </>
   );
 };
@@ -115,7 +128,12 @@ export const TeamDetailScreen = ({ teamId }: { teamId: string }): ReactElement =
           <>
             <ScreenScrollView onRefresh={invalidateTeams}>
               <StaleDataNotice query={teamQuery} />
-              <TeamSections team={team} />
+              <TeamHeading team={team} />
+              {team.viewerRole === "captain" ? (
+                <CaptainSections team={team} />
+              ) : (
+                <PlayerSections team={team} />
+              )}
             </ScreenScrollView>
             <MembershipFooter team={team} />
           </>

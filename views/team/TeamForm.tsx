@@ -61,7 +61,7 @@ export const TeamForm = ({ team, children }: PropsWithChildren<{ team?: Team }>)
       <ScreenScrollView>
         <ImageField
           kind="logo"
-          name={name.trim() || t("team.form.newTitle")}
+          name={name}
           imageUri={logoUri ?? undefined}
           uploadProgress={setLogo.uploadProgress}
           error={

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import type { TeamSummary } from "@/api/schema";
 import { useMyTeams } from "@/api/teams";
 import {
+  Column,
   EmptyState,
   IconButton,
   IconCircle,
@@ -80,14 +81,16 @@ export const TeamsScreen = (): ReactElement => {
         }
         footer={
           teamsQuery.data && (
-            <ListGroup>
-              <ListRow
-                leading={<IconCircle icon={Search} />}
-                title={t("team.search.prompt")}
-                subtitle={t("team.search.promptHint")}
-                onPress={openSearch}
-              />
-            </ListGroup>
+            <Column style={{ marginTop: spacing.lg }}>
+              <ListGroup>
+                <ListRow
+                  leading={<IconCircle icon={Search} />}
+                  title={t("team.search.prompt")}
+                  subtitle={t("team.search.promptHint")}
+                  onPress={openSearch}
+                />
+              </ListGroup>
+            </Column>
           )
         }
       />
