@@ -43,7 +43,8 @@ func TestUpdateReplacesDescriptionAndLinks(t *testing.T) {
 	} {
 		updated := test.Decode[api.Team](t, team.Captain.Put(t, team.BuildPath(""), input), http.StatusOK)
 
-		assert.Equal(t, input, api.TeamInput{Name: updated.Name, Description: updated.Description, Links: updated.Links})
+		actual := api.TeamInput{Name: updated.Name, Description: updated.Description, Links: updated.Links}
+		assert.Equal(t, input, actual)
 	}
 }
 

@@ -25,7 +25,8 @@ func TestRosterHoldsTheRegistrationsThatTheTeamMade(t *testing.T) {
 
 	members := listRosters(t, team.Captain, event)[0].Members
 
-	assert.Equal(t, created, []api.TeamRegistration{*members[0].Registration, *members[1].Registration})
+	actual := []api.TeamRegistration{*members[0].Registration, *members[1].Registration}
+	assert.Equal(t, created, actual)
 }
 
 func TestRosterMarksASeparateRegistrationOnlyForActiveMembers(t *testing.T) {

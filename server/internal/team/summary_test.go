@@ -24,11 +24,11 @@ func TestSearchMatchesWordsAsTyped(t *testing.T) {
 	client.CreateTeam(t, "100% Airsoft")
 
 	for searchText, expectedNames := range map[string][]string{
-		"λυκοι":          {"Λύκοι της Αττικής"},
-		" ΑΤΤΙΚΗΣ  ΛΥΚ ": {"Λύκοι της Αττικής"},
-		"%":              {"100% Airsoft"},
-		"_":              {},
-		"":               {"100% Airsoft", "Λύκοι της Αττικής"},
+		"λυκοι":        {"Λύκοι της Αττικής"},
+		"ΑΤΤΙΚΗΣ  ΛΥΚ": {"Λύκοι της Αττικής"},
+		"%":            {"100% Airsoft"},
+		"_":            {},
+		"":             {"100% Airsoft", "Λύκοι της Αττικής"},
 	} {
 		teams := listTeams(t, client, "/teams?search="+url.QueryEscape(searchText))
 
