@@ -28,9 +28,10 @@ export const useRegister = (event: Event): UseMutationResult<Registration, Error
 
 export const useCancelRegistration = (
   event: Event,
-): UseMutationResult<Registration, Error, string> =>
+  registrationId: string,
+): UseMutationResult<Registration, Error, void> =>
   useMutation({
-    mutationFn: (registrationId) =>
+    mutationFn: () =>
       sendRequest((client) =>
         client.POST("/registrations/{registrationId}/cancel", {
           params: { path: { registrationId } },

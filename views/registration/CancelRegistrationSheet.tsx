@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useCancelRegistration } from "@/api/registrations";
 import type { Event, Registration } from "@/api/schema";
-import { ConfirmSheet, showErrorToast, showSuccessToast } from "@/components";
+import { MutationSheet } from "@/components/MutationSheet";
 
 interface CancelRegistrationSheetProps {
   event: Event;
@@ -17,18 +17,10 @@ export const CancelRegistrationSheet = ({
   onClose,
 }: CancelRegistrationSheetProps): ReactElement => {
   const { t } = useTranslation();
-  const cancelRegistration = useCancelRegistration(event);
-
-  const handleConfirm = (): void => {
-    // Unlike the callbacks of `mutate`, these also run after the sheet was dismissed.
-    cancelRegistration.mutateAsync(registration.id).then(() => {
-      showSuccessToast(t("registration.cancellation.done"));
-      onClose();
-    }, showErrorToast);
-  };
+  const cancelRegistration = useCancelRegistration(event, registration.id);
 
   return (
-    <ConfirmSheet
+    <MutationSheet
       icon={TicketX}
       title={t("registration.cancellation.title")}
       message={t(
@@ -38,8 +30,8 @@ export const CancelRegistrationSheet = ({
       )}
       confirmTitle={t("registration.cancel")}
       busyTitle={t("registration.cancellation.busy")}
-      isBusy={cancelRegistration.isPending}
-      onConfirm={handleConfirm}
+      mutation={cancelRegistration}
+      successMessage={t("registration.cancellation.done")}
       onClose={onClose}
     />
   );

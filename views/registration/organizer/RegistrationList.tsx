@@ -40,7 +40,7 @@ export const RegistrationList = ({ event, refetchEvent }: RegistrationListProps)
   const now = useNow();
   const canDecide = getEventStatus(event, now) === "published";
   const { filter, searchText, setSearchText, setStatus, clearFilter } = useRegistrationFilter(
-    canDecide && event.pendingCount > 0 ? { status: "pending" } : {},
+    canDecide && event.pendingCount > 0 ? "pending" : undefined,
   );
   const listQuery = useRegistrationList(event.id, filter);
   const fetchReferences = useFetchRegistrationReferences(event.id);
@@ -54,9 +54,14 @@ export const RegistrationList = ({ event, refetchEvent }: RegistrationListProps)
   const selectedCount = selection.registrations.length;
   const canSelect = canDecide && (!filter.status || isDecidable(filter.status));
 
-  const selectMatches = async (isMatch: Predicate): Promise<void> => {
-    const rows = listQuery.hasNextPage ? await fetchReferences.mutateAsync(filter) : loadedRows;
-    selection.addRegistrations(rows.filter((row) => isDecidable(row.status) && isMatch(row)));
+  const selectMatches = (isMatch: Predicate): void => {
+    const addMatches = (rows: RegistrationReference[]): void =>
+      selection.addRegistrations(rows.filter((row) => isDecidable(row.status) && isMatch(row)));
+    if (listQuery.hasNextPage) {
+      fetchReferences.mutate(filter, { onSuccess: addMatches, onError: showErrorToast });
+    } else {
+      addMatches(loadedRows);
+    }
   };
 
   const renderSelectionHeader = (
@@ -69,7 +74,7 @@ export const RegistrationList = ({ event, refetchEvent }: RegistrationListProps)
       canSelect={canSelect}
       hasSelection={selection.registrations.some(isMatch)}
       disabled={fetchReferences.isPending || listQuery.isPlaceholderData}
-      onSelect={() => void selectMatches(isMatch).catch(showErrorToast)}
+      onSelect={() => selectMatches(isMatch)}
       onClear={() => selection.removeRegistrations(selection.registrations.filter(isMatch))}
     >
       {heading}
@@ -99,6 +104,7 @@ export const RegistrationList = ({ event, refetchEvent }: RegistrationListProps)
           value={filter.status}
           counts={listQuery.data?.statusCounts}
           onChange={(status) => {
+            fetchReferences.reset();
             selection.clearSelection();
             setStatus(status);
           }}

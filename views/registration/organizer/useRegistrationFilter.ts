@@ -1,6 +1,7 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import type { RegistrationFilter } from "@/api/registrationList";
 import type { RegistrationStatus } from "@/api/schema";
+import { useDebouncedValue } from "@/utils/useDebouncedValue";
 
 const SEARCH_DEBOUNCE_MS = 250;
 
@@ -14,30 +15,26 @@ interface RegistrationFilterState {
 }
 
 export const useRegistrationFilter = (
-  initialFilter: RegistrationFilter,
+  initialStatus: RegistrationStatus | undefined,
 ): RegistrationFilterState => {
-  const [filter, setFilter] = useState(initialFilter);
+  const [status, setStatus] = useState(initialStatus);
   const [searchText, setSearchText] = useState("");
-  const search = searchText.trim() || undefined;
-
-  useEffect(() => {
-    if (search === filter.search) {
-      return;
-    }
-    // A new search starts in every status, because the organizer may not know the player's.
-    const status = filter.search ? filter.status : undefined;
-    const timer = setTimeout(() => setFilter({ status, search }), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [search, filter]);
+  const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS) || undefined;
 
   return {
-    filter,
+    filter: { status, search },
     searchText,
-    setSearchText,
-    setStatus: (status) => setFilter({ status, search }),
+    setSearchText: (text) => {
+      // A new search starts in every status, because the organizer may not know the player's.
+      if (searchText === "") {
+        setStatus(undefined);
+      }
+      setSearchText(text);
+    },
+    setStatus,
     clearFilter: () => {
       setSearchText("");
-      setFilter({});
+      setStatus(undefined);
     },
   };
 };
