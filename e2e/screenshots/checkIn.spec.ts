@@ -12,6 +12,7 @@ import {
   scanPayload,
   scanTicket,
   submitReading,
+  typeVelocity,
 } from "../support/checkIn";
 import { API_URL } from "../support/environment";
 import { openApp, pressButton, pressSheetButton } from "../support/fixtures";
@@ -57,9 +58,9 @@ test("scanner and scan queue", async ({ page, context, t, captureScreen }) => {
   await captureScreen("scanner-saved");
 
   await scanTicket(page, tickets[0]);
-  await page.getByLabel("Chrono FPS").fill("420");
+  await typeVelocity(page, "420");
   await captureScreen("scanner-over-limit");
-  await submitReading(page, "420", t("checkIn.chrono.submitFlagged.checkIn"));
+  await pressSheetButton(page, t("checkIn.chrono.submitFlagged.checkIn"));
   await pressButton(page, t("checkIn.queue.offlinePendingCount", { pendingCount: 2 }));
   await captureScreen("scan-queue-pending");
 
@@ -79,9 +80,11 @@ test("scanner results", async ({ page, context, t, captureScreen }) => {
   await scanTicket(page, tickets[2]);
   await captureScreen("scanner-already-checked-in");
   await pressSheetButton(page, t("checkIn.addRetest"));
+  await typeVelocity(page, "120");
   await pressSheetButton(page, "m/s");
-  await page.getByLabel("Chrono m/s").fill("120");
   await page.getByRole("radio", { name: t("checkIn.chrono.otherWeight") }).click();
+  await page.keyboard.type("0,32");
+  await captureScreen("scanner-retest");
   await page.getByLabel(t("checkIn.chrono.customWeight")).fill("0,49");
   await pressSheetButton(page, t("checkIn.chrono.submit.retest"));
   await captureScreen("scanner-retest-error");

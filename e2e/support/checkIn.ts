@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { type Page, expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 import type { CheckIn, Event, Registration, Session } from "@/api/schema";
 import { buildTicketPayload } from "@/models/bookingCode";
@@ -53,8 +53,14 @@ export const scanPayload = async (page: Page, payload: string) => {
 export const scanTicket = (page: Page, { id, bookingCode }: Registration) =>
   scanPayload(page, buildTicketPayload(id, bookingCode));
 
+/** Types into the velocity input, which takes the focus without a tap. */
+export const typeVelocity = async (page: Page, text: string) => {
+  await expect(page.getByLabel("Chrono FPS")).toBeFocused();
+  await page.keyboard.type(text);
+};
+
 export const submitReading = async (page: Page, fps: string, buttonName = "Check in") => {
-  await page.getByLabel("Chrono FPS").fill(fps);
+  await typeVelocity(page, fps);
   await pressSheetButton(page, buttonName);
   await page.getByRole("dialog").waitFor({ state: "detached" });
 };

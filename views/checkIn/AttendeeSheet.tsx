@@ -72,33 +72,32 @@ export const AttendeeSheet = ({
       />
     );
   }
+  if (checkIn && !formKind) {
+    return (
+      <Sheet key="details" title={name} hidesTitle onClose={onClose}>
+        <AttendeeHeader attendee={attendee} />
+        <CheckInDetails
+          checkIn={checkIn}
+          isOrganizer={event.isOrganizer}
+          onRetest={() => setFormKind("retest")}
+          onUndo={() => setCheckInIdToUndo(checkIn.id)}
+        />
+      </Sheet>
+    );
+  }
   return (
-    <Sheet title={name} hidesTitle onClose={onClose}>
-      {checkIn && !formKind ? (
-        <>
-          <AttendeeHeader attendee={attendee} />
-          <CheckInDetails
-            checkIn={checkIn}
-            isOrganizer={event.isOrganizer}
-            onRetest={() => setFormKind("retest")}
-            onUndo={() => setCheckInIdToUndo(checkIn.id)}
-          />
-        </>
-      ) : (
-        <>
-          <AttendeeHeader
-            attendee={attendee}
-            badge={<FormBadge kind={kind} isListed={index.byCode.has(attendee.bookingCode)} />}
-          />
-          <ChronoForm
-            event={event}
-            attendee={attendee}
-            kind={kind}
-            previousMeasurement={checkIn && selectSummaryReading(checkIn.readings)}
-            onSaved={onSaved}
-          />
-        </>
-      )}
+    <Sheet key="form" title={name} hidesTitle onClose={onClose}>
+      <AttendeeHeader
+        attendee={attendee}
+        badge={<FormBadge kind={kind} isListed={index.byCode.has(attendee.bookingCode)} />}
+      />
+      <ChronoForm
+        event={event}
+        attendee={attendee}
+        kind={kind}
+        previousMeasurement={checkIn && selectSummaryReading(checkIn.readings)}
+        onSaved={onSaved}
+      />
     </Sheet>
   );
 };

@@ -31,12 +31,13 @@ export const CameraPane = ({
   const { QrCamera } = useDeviceServices().scanner;
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const scrimStyle = { backgroundColor: `${colors.background}d9` };
 
   return (
     <Column flex style={{ backgroundColor: colors.background }}>
       <Column flex>
         {hasPermission && isFocused && <QrCamera isTorchOn={isTorchOn} {...cameraHandlers} />}
-        <Column style={{ backgroundColor: `${colors.background}d9` }}>
+        <Column style={scrimStyle}>
           <ScreenHeader
             title={t("checkIn.scanner.title")}
             subtitle={subtitle}
@@ -49,10 +50,9 @@ export const CameraPane = ({
               />
             }
           />
-          <ScanQueueStatus />
         </Column>
-        <Column flex aria-hidden align="center" justify="center" style={styles.viewfinder}>
-          <Svg width="56%" height="64%" viewBox="0 0 100 100">
+        <Column flex align="center" justify="center" style={styles.viewfinder}>
+          <Svg aria-hidden width="56%" height="64%" viewBox="0 0 100 100">
             <Path
               d={VIEWFINDER_CORNERS}
               fill="none"
@@ -61,6 +61,9 @@ export const CameraPane = ({
               strokeLinecap="round"
             />
           </Svg>
+          <Column style={[styles.queueStatus, scrimStyle]}>
+            <ScanQueueStatus />
+          </Column>
         </Column>
       </Column>
       <Column
@@ -80,7 +83,15 @@ export const CameraPane = ({
 };
 
 const styles = StyleSheet.create({
-  viewfinder: { marginBottom: radii.sheet, pointerEvents: "none" },
+  viewfinder: { marginBottom: radii.sheet, pointerEvents: "box-none" },
+  queueStatus: {
+    position: "absolute",
+    top: 0,
+    maxWidth: "100%",
+    paddingHorizontal: spacing.md,
+    borderBottomLeftRadius: radii.group,
+    borderBottomRightRadius: radii.group,
+  },
   panel: {
     marginTop: -radii.sheet,
     padding: spacing.lg,

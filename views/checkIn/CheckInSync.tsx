@@ -9,17 +9,8 @@ import { deleteExpiredAttendeeLists, downloadedEventStore } from "@/stores/atten
 import { subscribeToRejections } from "@/stores/scanQueue";
 import { useNow } from "@/utils/useNow";
 
-interface AttendeeListSyncProps {
-  eventId: string;
-  /** A change of it repeats the download, because an edited event may have new rules. */
-  eventsUpdatedAt: number;
-}
-
-const AttendeeListSync = ({ eventId, eventsUpdatedAt }: AttendeeListSyncProps): null => {
-  const { refetch } = useAttendeeListDownload(eventId);
-
-  useEffect(() => void refetch({ cancelRefetch: false }), [refetch, eventsUpdatedAt]);
-
+const AttendeeListSync = ({ eventId }: { eventId: string }): null => {
+  useAttendeeListDownload(eventId);
   return null;
 };
 
@@ -44,9 +35,8 @@ export const CheckInSync = (): ReactElement[] => {
     ...(staffedQuery.data ?? []),
     ...downloadedEvents,
   ];
-  const eventsUpdatedAt = Math.max(organizedQuery.dataUpdatedAt, staffedQuery.dataUpdatedAt);
 
   return selectImminentEventIds(events, now).map((eventId) => (
-    <AttendeeListSync key={eventId} eventId={eventId} eventsUpdatedAt={eventsUpdatedAt} />
+    <AttendeeListSync key={eventId} eventId={eventId} />
   ));
 };

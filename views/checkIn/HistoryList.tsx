@@ -23,11 +23,11 @@ import { OverLimitBadge } from "./CheckInBadges";
 import { ReadingList } from "./ReadingList";
 import { formatMeasurement } from "./checkInText";
 
-const TotalCard = ({ value, label }: { value: string | number; label: string }): ReactElement => (
-  <Card accessible style={{ flexGrow: 1, flexShrink: 1, minWidth: "27%", gap: 0 }}>
+const Total = ({ value, label }: { value: string | number; label: string }): ReactElement => (
+  <Column accessible align="center" style={{ flexGrow: 1 }}>
     <Text variant="cardTitle">{value}</Text>
     <Text variant="caption">{label}</Text>
-  </Card>
+  </Column>
 );
 
 const HistoryTotals = ({ totals }: { totals: CheckInTotals }): ReactElement | null => {
@@ -38,14 +38,16 @@ const HistoryTotals = ({ totals }: { totals: CheckInTotals }): ReactElement | nu
     return null;
   }
   return (
-    <Row gap="sm" align="stretch">
-      <TotalCard value={checkInCount} label={t("checkIn.history.games", { count: checkInCount })} />
-      <TotalCard value={fieldCount} label={t("checkIn.history.fields", { count: fieldCount })} />
-      <TotalCard
-        value={t(`event.weaponCategories.${mostFrequentRole}`)}
-        label={t("checkIn.history.usualRole")}
-      />
-    </Row>
+    <Card>
+      <Row wrap gap="sm">
+        <Total value={checkInCount} label={t("checkIn.history.games", { count: checkInCount })} />
+        <Total value={fieldCount} label={t("checkIn.history.fields", { count: fieldCount })} />
+        <Total
+          value={t(`event.weaponCategories.${mostFrequentRole}`)}
+          label={t("checkIn.history.usualRole")}
+        />
+      </Row>
+    </Card>
   );
 };
 

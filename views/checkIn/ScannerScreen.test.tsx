@@ -34,8 +34,8 @@ const scanPayload = async (payload) =>
 
 const scanTicket = ({ id, bookingCode }) => scanPayload(buildTicketPayload(id, bookingCode));
 
-const submitReading = async (fps) => {
-  fireEvent.changeText(await screen.findByLabelText("Chrono FPS"), fps);
+const submitReading = async (velocity) => {
+  fireEvent.changeText(await screen.findByLabelText(/^Chrono /), velocity);
   fireEvent.press(screen.getByText(/^Check in/));
   await advanceTime(0);
 };
@@ -103,6 +103,16 @@ test("the form shows the energy while typing", async () => {
   fireEvent.changeText(screen.getByLabelText("Chrono FPS"), "400");
 
   expect(await screen.findByText(/^2\.23\sJ$/)).toBeOnTheScreen();
+});
+
+test("an FPS value typed with the unit set to m/s names the range", async () => {
+  await openScanner();
+  await scanTicket(giorgos);
+  fireEvent.press(await screen.findByText("m/s"));
+
+  await submitReading("350");
+
+  expect(screen.getByText("Enter a value from 16 to 300.")).toBeOnTheScreen();
 });
 
 test("a flagged check-in has the warning haptic", async () => {

@@ -15,6 +15,7 @@ import {
   useTheme,
 } from "@/components";
 import type { ChronoResult, VelocityUnit } from "@/models/chrono";
+import { useFocusWhenSheetOpens } from "./useFocusWhenSheetOpens";
 
 const UNIT_SYMBOLS: Record<VelocityUnit, string> = { fps: "FPS", mps: "m/s" };
 
@@ -41,6 +42,7 @@ export const VelocityField = ({
 }: VelocityFieldProps): ReactElement => {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
+  const inputRef = useFocusWhenSheetOpens();
   const label = t("checkIn.chrono.velocity", { unit: UNIT_SYMBOLS[unit] });
   const otherUnit = unit === "fps" ? "mps" : "fps";
   const resultColor = result?.isOverLimit ? "warning" : "accent";
@@ -61,7 +63,7 @@ export const VelocityField = ({
             </Text>
             <TextInput
               aria-label={label}
-              autoFocus
+              ref={inputRef}
               inputMode="decimal"
               enterKeyHint="done"
               keyboardAppearance={isDark ? "dark" : "light"}

@@ -23,21 +23,28 @@ func TestListAfterRevisionHoldsOnlyChangedCheckIns(t *testing.T) {
 	assert.Equal(t, []api.CheckIn{undone, retested}, f.listCheckIns(t, unchanged.Revision).Items)
 }
 
-func TestListContinuesAfterAFullPage(t *testing.T) {
+func TestPagesHold400ScansOnceEachAfterRepeatedUploads(t *testing.T) {
 	f := startFixture(t)
 	scan := f.BuildScan(t, f.player)
-	var lastCheckIn api.CheckIn
-	for index := range 101 {
+	var expected []api.CheckIn
+	for index := range 400 {
 		ticket := f.insertTicketWithoutAccount(t, fmt.Sprintf("invitee-%d@example.com", index))
 		scan.ID, scan.BookingCode = uuid.New(), ticket.BookingCode
-		lastCheckIn = f.Organizer.UploadScan(t, f.event, scan)
+		expected = append(expected, f.Organizer.UploadScan(t, f.event, scan))
+		if index%7 == 0 {
+			f.Organizer.UploadScan(t, f.event, scan)
+		}
 	}
 
-	firstPage := f.listCheckIns(t, 0)
+	page := f.listCheckIns(t, 0)
+	checkIns := page.Items
+	for page.HasMore {
+		require.Len(t, page.Items, 100)
+		page = f.listCheckIns(t, page.Items[99].Revision)
+		checkIns = append(checkIns, page.Items...)
+	}
 
-	require.Len(t, firstPage.Items, 100)
-	assert.True(t, firstPage.HasMore)
-	assert.Equal(t, api.CheckInList{Items: []api.CheckIn{lastCheckIn}}, f.listCheckIns(t, firstPage.Items[99].Revision))
+	assert.Equal(t, expected, checkIns)
 }
 
 func TestListsKeepACheckInWhosePlayerAndScannerAreDeleted(t *testing.T) {
