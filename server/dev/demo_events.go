@@ -11,6 +11,7 @@ import (
 	"enedra/server/internal/event"
 	"enedra/server/internal/model"
 	"enedra/server/internal/registration"
+	"enedra/server/internal/team"
 )
 
 // demoEvent describes an event relative to today in Athens.
@@ -27,7 +28,7 @@ type demoEvent struct {
 }
 
 // createEvents gives the demo player one registration in every status.
-func (s *seeder) createEvents(ctx context.Context, users demoUsers, fields demoFields) {
+func (s *seeder) createEvents(ctx context.Context, users demoUsers, fields demoFields, demoTeam team.Detail) {
 	organizer, player, others := users.organizer, users.player, users.otherPlayers
 	const manual, auto = model.ApprovalManual, model.ApprovalAuto
 
@@ -44,7 +45,7 @@ func (s *seeder) createEvents(ctx context.Context, users demoUsers, fields demoF
 	lo.Must(s.services.Events.CreateDraft(ctx, organizer, buildEventInput(draft)))
 
 	s.rewindClock(48 * time.Hour)
-	approvedIDs := s.registerPlayers(ctx, pineRidge, append([]model.User{player, users.captain}, others[:7]...)...)
+	approvedIDs := append(s.registerTeam(ctx, pineRidge, demoTeam), s.registerPlayers(ctx, pineRidge, others[2:7]...)...)
 	s.registerPlayers(ctx, warehouse, others[:9]...)
 	s.registerPlayers(ctx, nightRaid, others[:7]...)
 	s.registerPlayers(ctx, nightRaid, player)
@@ -62,7 +63,9 @@ func (s *seeder) createEvents(ctx context.Context, users demoUsers, fields demoF
 
 	s.rewindClock(2 * time.Hour)
 	s.registerPlayers(ctx, pineRidge, others[7:]...)
-	s.registerPlayers(ctx, milsim, player)
+	s.registerTeam(ctx, milsim, demoTeam)
+	lo.Must(s.services.CheckIns.AddStaffMember(ctx, organizer, warehouse.ID, users.captain.Email))
+	lo.Must(s.services.Registrations.CreateAnnouncement(ctx, organizer.ID, pineRidge.ID, "Park at the lower gate."))
 }
 
 func (s *seeder) publishEvent(ctx context.Context, organizer model.User, demo demoEvent) model.Event {

@@ -48,10 +48,12 @@ func (s *seeder) loadDemoData(ctx context.Context) error {
 	if err != nil || organizerCount > 0 {
 		return err
 	}
-	s.rewindClock(90 * 24 * time.Hour)
+	s.rewindClock(60 * 24 * time.Hour)
 	users := s.createUsers(ctx)
 	fields := s.createFields(ctx, users.organizer)
-	s.createEvents(ctx, users, fields)
+	demoTeam := s.createTeams(ctx, users)
+	s.createHistory(ctx, users, fields, demoTeam)
+	s.createEvents(ctx, users, fields, demoTeam)
 	return nil
 }
 
