@@ -1,6 +1,37 @@
 export const profile = {
+  edit: "Edit profile",
+  noHomePosition: "Not set",
+  notificationSummary: "{{enabledCount}} of 3 on",
+  languageName: "English",
+  changePassword: "Change or reset it",
+  noPassword: "None: you sign in with emailed codes",
   signOut: "Sign out",
   signingOut: "Signing out…",
   signOutTitle: "Sign out?",
   signOutMessage: "Your tickets leave this phone until you sign in again.",
+  pendingScans_one: "{{count}} scan has not synced",
+  pendingScans_other: "{{count}} scans have not synced",
+  signOutScans: "Unsynced scans stay on this phone and upload only when you sign in here again.",
+  deletion: {
+    title: "Delete account",
+    blockersTitle: "Do this first",
+    blockers: {
+      event: "Cancel this event",
+      team: "Hand over the captaincy or delete the team",
+    },
+    consequencesTitle: "What happens",
+    consequences: {
+      personalData: "Your name, email, picture and home position are erased.",
+      registrations: "Your registrations for future games are cancelled, and you leave your teams.",
+      ownedData: "Your fields, events and teams leave every list.",
+      checkIns: "Past check-ins stay with their organizers, without your name.",
+    },
+    start: "Delete my account",
+    confirmTitle: "Delete your account?",
+    confirmMessage:
+      "This can't be undone. Signing up again with the same email brings nothing back.",
+    confirm: "Delete permanently",
+    scans: "Unsynced scans are lost with the account.",
+    done: "Your account was deleted",
+  },
 };

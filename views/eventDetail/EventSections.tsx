@@ -19,6 +19,7 @@ import {
 import { EventStatusNotice } from "@/views/event/EventStatusNotice";
 import { WeaponTable } from "@/views/event/WeaponTable";
 import { EventLocationSection } from "@/views/field/EventLocationSection";
+import { NotificationPermissionCard } from "@/views/notifications/NotificationPermissionCard";
 import { AnnouncementsSection } from "@/views/registration/AnnouncementsSection";
 import { RegistrationCard } from "@/views/registration/RegistrationCard";
 import { EventTeamCard } from "@/views/team/EventTeamCard";
@@ -69,6 +70,9 @@ export const EventSections = ({ event }: { event: Event }): ReactElement => {
         </ListGroup>
       )}
       <RegistrationCard event={event} />
+      {event.myStatus === "pending" && event.status === "published" && (
+        <NotificationPermissionCard />
+      )}
       <EventTeamCard event={event} />
       <AnnouncementsSection event={event} />
       <Section

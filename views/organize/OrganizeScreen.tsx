@@ -4,6 +4,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useMyFields } from "@/api/fields";
 import { Column, IconButton, QueryView, Screen, SegmentedControl, spacing } from "@/components";
+import { DownloadedEventList } from "@/views/checkIn/DownloadedEventList";
 import { MyFieldsList } from "@/views/field/MyFieldsList";
 import { ManagedEventList } from "./ManagedEventList";
 
@@ -43,6 +44,11 @@ export const OrganizeScreen = (): ReactElement => {
           ]}
         />
       </Column>
+      {fieldsQuery.isError && segment === "events" && (
+        <Column style={{ paddingHorizontal: spacing.lg, paddingTop: spacing.sm }}>
+          <DownloadedEventList />
+        </Column>
+      )}
       {segment === "fields" ? (
         <MyFieldsList />
       ) : (

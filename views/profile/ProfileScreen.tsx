@@ -1,44 +1,125 @@
+import Constants from "expo-constants";
 import { router } from "expo-router";
+import Bell from "lucide-react-native/icons/bell";
+import House from "lucide-react-native/icons/house";
 import KeyRound from "lucide-react-native/icons/key-round";
+import Languages from "lucide-react-native/icons/languages";
 import LogOut from "lucide-react-native/icons/log-out";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useSignOut } from "@/api/account";
-import { ConfirmSheet, ListGroup, ListRow, Screen, ScreenScrollView } from "@/components";
+import { buildImageUri } from "@/api/images";
+import type { User } from "@/api/schema";
+import {
+  Avatar,
+  Card,
+  Column,
+  FieldCoverImage,
+  FixedColorScheme,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Screen,
+  ScreenScrollView,
+  Text,
+} from "@/components";
+import { useSessionStore } from "@/stores/session";
+import { HomePositionSheet } from "@/views/discover/HomePositionSheet";
+import { useHomePosition } from "@/views/discover/useUserPosition";
+import { EditProfileSheet } from "./EditProfileSheet";
+import { SignOutSheet } from "./SignOutSheet";
 
-export const ProfileScreen = (): ReactElement => {
+const ProfileCard = ({ user }: { user: User }): ReactElement => (
+  <FixedColorScheme value="dark">
+    <Card gap="md" style={{ overflow: "hidden" }}>
+      <FieldCoverImage layout="banner" />
+      <Avatar name={user.displayName} imageUri={buildImageUri(user.avatarUrl)} size={64} />
+      <Column style={{ maxWidth: "72%" }}>
+        <Text variant="cardTitle">{user.displayName}</Text>
+        <Text variant="caption" color="text">
+          {user.email}
+        </Text>
+      </Column>
+    </Card>
+  </FixedColorScheme>
+);
+
+export const ProfileScreen = (): ReactElement | null => {
   const { t } = useTranslation();
-  const signOut = useSignOut();
-  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  const user = useSessionStore((state) => state.user);
+  const homePosition = useHomePosition();
+  const [openSheet, setOpenSheet] = useState<"edit" | "homePosition" | "signOut" | null>(null);
+
+  const closeSheet = (): void => setOpenSheet(null);
+
+  if (!user) {
+    return null;
+  }
+  const enabledCount = [user.notifyApprovals, user.notifyTeam, user.notifyEvents].filter(
+    Boolean,
+  ).length;
 
   return (
-    <Screen kind="tab" title={t("common.tabs.profile")}>
+    <Screen
+      kind="tab"
+      title={t("common.tabs.profile")}
+      actions={
+        <IconButton icon={Pencil} label={t("profile.edit")} onPress={() => setOpenSheet("edit")} />
+      }
+    >
       <ScreenScrollView>
+        <ProfileCard user={user} />
         <ListGroup>
+          <ListRow
+            icon={House}
+            title={t("discover.home.title")}
+            subtitle={
+              homePosition
+                ? `${homePosition.lat}, ${homePosition.lng}`
+                : t("profile.noHomePosition")
+            }
+            onPress={() => setOpenSheet("homePosition")}
+          />
+          <ListRow
+            icon={Bell}
+            title={t("notifications.title")}
+            subtitle={t("profile.notificationSummary", { enabledCount })}
+            onPress={() => router.push("/settings")}
+          />
+          <ListRow
+            icon={Languages}
+            title={t("notifications.settings.language")}
+            subtitle={t("profile.languageName")}
+            onPress={() => router.push("/settings")}
+          />
           <ListRow
             icon={KeyRound}
             title={t("signIn.password")}
+            subtitle={t(user.hasPassword ? "profile.changePassword" : "profile.noPassword")}
             onPress={() => router.push("/password")}
           />
+        </ListGroup>
+        <ListGroup>
           <ListRow
             icon={LogOut}
             title={t("profile.signOut")}
-            onPress={() => setIsSignOutOpen(true)}
+            onPress={() => setOpenSheet("signOut")}
+          />
+          <ListRow
+            icon={Trash}
+            titleColor="error"
+            title={t("profile.deletion.title")}
+            onPress={() => router.push("/delete-account")}
           />
         </ListGroup>
+        <Text variant="caption" align="center">
+          Enedra {Constants.expoConfig?.version}
+        </Text>
       </ScreenScrollView>
-      {isSignOutOpen && (
-        <ConfirmSheet
-          icon={LogOut}
-          title={t("profile.signOutTitle")}
-          message={t("profile.signOutMessage")}
-          confirmTitle={t("profile.signOut")}
-          busyTitle={t("profile.signingOut")}
-          isBusy={signOut.isPending}
-          onConfirm={() => signOut.mutate()}
-          onClose={() => setIsSignOutOpen(false)}
-        />
-      )}
+      {openSheet === "edit" && <EditProfileSheet user={user} onClose={closeSheet} />}
+      {openSheet === "homePosition" && <HomePositionSheet onClose={closeSheet} />}
+      {openSheet === "signOut" && <SignOutSheet onClose={closeSheet} />}
     </Screen>
   );
 };
