@@ -1,6 +1,5 @@
 import { type UseMutationResult, useMutation } from "@tanstack/react-query";
 import { ApiError } from "@/models/errors";
-import type { DraftSignature } from "@/models/eventForm";
 import { sendRequest } from "./client";
 import { invalidateResources, queryClient } from "./queryClient";
 import type { Event, EventInput } from "./schema";
@@ -9,29 +8,10 @@ interface SaveEventVariables {
   input: EventInput;
   /** The event to replace. Without it, a draft is created. */
   eventId?: string;
-  /** The drafts that earlier attempts may have created before their response was lost. */
-  unconfirmedDrafts: DraftSignature[];
   shouldPublish: boolean;
   /** Called once the server has `input`, even when publishing then fails. */
   onStored: (event: Event) => void;
 }
-
-const matchesSignature = (draft: DraftSignature, signature: DraftSignature): boolean =>
-  draft.title === signature.title &&
-  Date.parse(draft.arrivalAt) === Date.parse(signature.arrivalAt) &&
-  Date.parse(draft.endAt) === Date.parse(signature.endAt) &&
-  [...draft.fieldPartIds].sort().join() === [...signature.fieldPartIds].sort().join();
-
-const findDraftId = async (signatures: DraftSignature[]): Promise<string | undefined> => {
-  if (signatures.length === 0) {
-    return undefined;
-  }
-  const { items: drafts } = await sendRequest((client) =>
-    client.GET("/me/events", { params: { query: { group: "draft", limit: 100 } } }),
-  );
-  return drafts.find((draft) => signatures.some((signature) => matchesSignature(draft, signature)))
-    ?.id;
-};
 
 const storeEvent = (input: EventInput, eventId?: string): Promise<Event> =>
   sendRequest((client) =>
@@ -47,8 +27,8 @@ const publishEvent = (eventId: string): Promise<Event> =>
 
 export const useSaveEvent = (): UseMutationResult<Event, Error, SaveEventVariables> =>
   useMutation({
-    mutationFn: async ({ input, eventId, unconfirmedDrafts, shouldPublish, onStored }) => {
-      const event = await storeEvent(input, eventId ?? (await findDraftId(unconfirmedDrafts)));
+    mutationFn: async ({ input, eventId, shouldPublish, onStored }) => {
+      const event = await storeEvent(input, eventId);
       onStored(event);
       return shouldPublish ? publishEvent(event.id) : event;
     },

@@ -19,9 +19,6 @@ export interface EventForm {
   rules: EventRules;
 }
 
-/** The properties by which the app recognizes a draft whose id it never received. */
-export type DraftSignature = Pick<EventInput, "title" | "fieldPartIds" | "arrivalAt" | "endAt">;
-
 export const CAPACITY_FORMAT: NumberFormat = { min: 1, max: 5000, maxDecimalCount: 0 };
 export const FEE_FORMAT: NumberFormat = { min: 0, max: 500, maxDecimalCount: 2 };
 

@@ -1,11 +1,11 @@
-import type { DraftSignature, EventForm } from "@/models/eventForm";
+import type { EventForm } from "@/models/eventForm";
 import { createPersistedStore } from "./persistedStore";
 
 /** The input of an Event Wizard that the server does not have yet. */
 interface WizardDraft {
   values: EventForm;
-  /** The drafts that failed requests of this wizard may have created on the server. */
-  unconfirmedDrafts: DraftSignature[];
+  /** The id sent in a creation whose response never came. A retry sends it again. */
+  creationId?: string;
 }
 
 /** A key is "new", "duplicate:<id of the source event>" or the id of the edited event. */

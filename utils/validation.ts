@@ -24,6 +24,11 @@ export const createNumberValidator =
     return error && i18n.t(`common.validation.${error}`, { ...format });
   };
 
+export const createOptionalNumberValidator =
+  (format: NumberFormat): Validator =>
+  (text) =>
+    text.trim() === "" ? undefined : createNumberValidator(format)(text);
+
 /** Checks only the shape of an address; the server has the complete rule. */
 export const validateEmail: Validator = (text) =>
   /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(text.trim()) ? undefined : i18n.t("common.validation.email");

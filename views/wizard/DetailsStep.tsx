@@ -15,13 +15,13 @@ import {
   createLengthValidator,
   createNumberValidator,
   validateName,
+  createOptionalNumberValidator,
 } from "@/utils/validation";
 import { DateRow } from "./DateRow";
 import { FieldPartsSection } from "./FieldPartsSection";
 import { FieldRow } from "./FieldRow";
 import { ScheduleSection } from "./ScheduleSection";
 import type { WizardState } from "./useEventWizard";
-import { createOptionalNumberValidator } from "./validation";
 
 const validateDescription = createLengthValidator(0, 4000);
 const validateCapacityFormat = createNumberValidator(CAPACITY_FORMAT);

@@ -4,7 +4,8 @@ import { createDefaultEventForm } from "@/models/eventForm";
 import { EventWizard } from "./EventWizard";
 import { OwnedFieldsLoader } from "./WizardLoader";
 
-export const NewEventScreen = (): ReactElement => {
+/** `fieldId` preselects one of the user's fields. */
+export const NewEventScreen = ({ fieldId }: { fieldId?: string }): ReactElement => {
   const { t } = useTranslation();
   const [openedAt] = useState(Date.now);
   const title = t("organize.newEvent");
@@ -16,7 +17,10 @@ export const NewEventScreen = (): ReactElement => {
           title={title}
           fields={fields}
           storageKey="new"
-          initialValues={createDefaultEventForm(fields[0], openedAt)}
+          initialValues={createDefaultEventForm(
+            fields.find(({ id }) => id === fieldId) ?? fields[0],
+            openedAt,
+          )}
         />
       )}
     </OwnedFieldsLoader>

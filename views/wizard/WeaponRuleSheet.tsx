@@ -13,8 +13,7 @@ import {
   deriveJoules,
 } from "@/models/weaponRuleForm";
 import { parseNumber } from "@/utils/parseNumber";
-import { createNumberValidator } from "@/utils/validation";
-import { createOptionalNumberValidator } from "./validation";
+import { createNumberValidator, createOptionalNumberValidator } from "@/utils/validation";
 
 interface WeaponRuleSheetProps {
   category: WeaponCategory;

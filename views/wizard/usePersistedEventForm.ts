@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import { useEffect, useState } from "react";
 import { type UseFormReturn, useForm, useWatch } from "react-hook-form";
 import { useSaveEvent } from "@/api/saveEvent";
@@ -36,9 +37,7 @@ export const usePersistedEventForm = ({
 }: PersistedEventFormOptions): PersistedEventForm => {
   const saveMutation = useSaveEvent();
   const [restoredDraft, setRestoredDraft] = useState(() => getWizardDraft(storageKey));
-  const [unconfirmedDrafts, setUnconfirmedDrafts] = useState(
-    restoredDraft?.unconfirmedDrafts ?? [],
-  );
+  const [creationId, setCreationId] = useState(restoredDraft?.creationId);
   const [eventId, setEventId] = useState(editedEvent?.id);
   const [savedValues, setSavedValues] = useState(initialValues);
   const form = useForm({ defaultValues: restoredDraft?.values ?? savedValues, mode: "onTouched" });
@@ -48,14 +47,14 @@ export const usePersistedEventForm = ({
   const hasChanges = JSON.stringify(values) !== JSON.stringify(savedValues);
 
   useEffect(() => {
-    const isUnsaved = hasChanges || unconfirmedDrafts.length > 0;
-    setWizardDraft(currentKey, isUnsaved ? { values, unconfirmedDrafts } : undefined);
-  }, [currentKey, hasChanges, values, unconfirmedDrafts]);
+    const isUnsaved = hasChanges || creationId !== undefined;
+    setWizardDraft(currentKey, isUnsaved ? { values, creationId } : undefined);
+  }, [currentKey, hasChanges, values, creationId]);
 
   const clearStoredDraft = (): void => {
     setWizardDraft(currentKey, undefined);
     setRestoredDraft(undefined);
-    setUnconfirmedDrafts([]);
+    setCreationId(undefined);
   };
 
   const discardChanges = (): void => {
@@ -70,14 +69,13 @@ export const usePersistedEventForm = ({
   };
 
   const saveEvent = (input: EventInput, shouldPublish: boolean): Promise<Event> => {
+    const id = eventId ?? creationId ?? randomUUID();
     if (!eventId) {
-      const { title, fieldPartIds, arrivalAt, endAt } = input;
-      setUnconfirmedDrafts([...unconfirmedDrafts, { title, fieldPartIds, arrivalAt, endAt }]);
+      setCreationId(id);
     }
     return saveMutation.mutateAsync({
-      input,
+      input: { ...input, id },
       eventId,
-      unconfirmedDrafts,
       shouldPublish,
       onStored: handleStored,
     });

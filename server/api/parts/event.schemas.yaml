@@ -54,6 +54,10 @@ EventInput:
       required:
         [fieldId, fieldPartIds, title, capacity, feeCents, approvalMode, weaponRules, grenadeRules]
       properties:
+        id:
+          description: Chosen by the client on creation, so that repeating the request updates that event.
+          type: string
+          format: uuid
         fieldId: { type: string, format: uuid }
         fieldPartIds:
           type: array

@@ -13,6 +13,8 @@ import (
 
 // Input holds the properties of an event that its organizer sets.
 type Input struct {
+	// ID is read only by CreateDraft, which generates one when it is uuid.Nil.
+	ID           uuid.UUID
 	FieldID      uuid.UUID
 	FieldPartIDs []uuid.UUID
 	Title        string

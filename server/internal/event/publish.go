@@ -1,11 +1,13 @@
 package event
 
 import (
+	"cmp"
 	"context"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"enedra/server/internal/apperror"
 	"enedra/server/internal/model"
@@ -14,9 +16,13 @@ import (
 )
 
 // CreateDraft stores input as a draft, which books nothing and is visible to organizer alone.
+// When input.ID exists, the request is a retry and updates that event.
 func (s *Service) CreateDraft(ctx context.Context, organizer model.User, input Input) (Detail, error) {
-	event := model.Event{ID: model.NewID(), OrganizerID: &organizer.ID, Status: model.EventDraft, CreatedAt: s.clock.Now()}
+	event := model.Event{
+		ID: cmp.Or(input.ID, model.NewID()), OrganizerID: &organizer.ID, Status: model.EventDraft, CreatedAt: s.clock.Now(),
+	}
 	applyInput(&event, input)
+	isRetry := false
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := lockOwnedFields(tx, organizer.ID); err != nil {
 			return err
@@ -24,13 +30,17 @@ func (s *Service) CreateDraft(ctx context.Context, organizer model.User, input I
 		if err := validateInput(tx, organizer.ID, input); err != nil {
 			return err
 		}
-		if err := tx.Create(&event).Error; err != nil {
-			return err
+		insertion := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&event)
+		if isRetry = insertion.RowsAffected == 0; isRetry {
+			return insertion.Error
 		}
 		return replacePartsAndRules(tx, event.ID, input)
 	})
 	if err != nil {
 		return Detail{}, err
+	}
+	if isRetry {
+		return s.UpdateEvent(ctx, organizer, event.ID, input)
 	}
 	return s.GetEvent(ctx, organizer, event.ID)
 }

@@ -15,6 +15,7 @@ import (
 
 func convertEventInput(input api.EventInput) event.Input {
 	return event.Input{
+		ID:           lo.FromPtr(input.ID),
 		FieldID:      input.FieldID,
 		FieldPartIDs: input.FieldPartIds,
 		Title:        input.Title,
