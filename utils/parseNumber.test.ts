@@ -16,6 +16,7 @@ test.each([
   ["-1", { error: "outOfRange" }],
   ["0,125", { error: "tooPrecise" }],
   ["1,2,3", { error: "invalid" }],
+  ["2 50", { error: "invalid" }],
   ["1e2", { error: "invalid" }],
 ])("the decimal %j parses as %j", (text, expected) => {
   expect(parseNumber(text, decimalFormat)).toEqual(expected);

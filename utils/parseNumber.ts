@@ -12,6 +12,8 @@ export interface NumberFormat {
 /** A number with an optional euro sign before it and an optional unit after it. */
 const NUMBER_WITH_UNIT =
   /^€?(-?[\d.,]*\d[.,]?)(?:€|eur|euro|ευρώ|ευρω|fps|m\/s|j|gr?|γρ\.?|m|μ\.?)?$/;
+/** As in "2 50", which could mean 2.50 or 250. */
+const SPACE_OUTSIDE_THOUSANDS = /\d\s+(?!\d{3}(?!\d))\d/;
 const THOUSANDS_GROUPS = /^-?[1-9]\d{0,2}(?:[.,]\d{3})+$/;
 
 /**
@@ -27,7 +29,7 @@ export const parseNumber = (
     return { error: "empty" };
   }
   const numberText = NUMBER_WITH_UNIT.exec(compactText)?.[1];
-  if (!numberText) {
+  if (!numberText || SPACE_OUTSIDE_THOUSANDS.test(text)) {
     return { error: "invalid" };
   }
   const hasThousandsGroups = THOUSANDS_GROUPS.test(numberText);

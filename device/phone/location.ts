@@ -5,7 +5,8 @@ export const location: LocationService = {
   getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
   getPosition: async () => {
-    const { coords } = await Location.getCurrentPositionAsync();
+    // With location services off, Android would otherwise show a dialog at every start.
+    const { coords } = await Location.getCurrentPositionAsync({ mayShowUserSettingsDialog: false });
     return { lat: coords.latitude, lng: coords.longitude };
   },
 };

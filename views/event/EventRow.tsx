@@ -55,9 +55,11 @@ export const EventRow = ({
             <Text flex variant="rowTitle" numberOfLines={2}>
               {event.title}
             </Text>
-            <Text variant="rowTitle">{formatFee(event.feeCents)}</Text>
+            <Text variant="rowTitle" style={{ flexShrink: 0 }}>
+              {formatFee(event.feeCents)}
+            </Text>
           </Row>
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={2}>
             {subtitle}
           </Text>
           <Row wrap gap="xs" justify="space-between" style={{ minHeight: 22 }}>

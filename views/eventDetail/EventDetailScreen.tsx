@@ -4,6 +4,7 @@ import Share from "lucide-react-native/icons/share";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { invalidateResources } from "@/api/queryClient";
 import type { Event } from "@/api/schema";
 import { useEventWithOfflineCopy } from "@/api/tickets";
 import {
@@ -41,6 +42,11 @@ const EventDetail = ({ event, query }: EventDetailProps): ReactElement => {
   const isFocused = useIsFocused();
   const [isHeaderCompact, setIsHeaderCompact] = useState(false);
 
+  const handleRefresh = (): Promise<unknown> => {
+    void invalidateResources("weather", "teams");
+    return query.refetch();
+  };
+
   const renderShareButton = (variant: "cover" | "secondary"): ReactElement | null =>
     event.status === "draft" ? null : (
       <IconButton variant={variant} icon={Share} label={t("common.share")} onPress={shareEvent} />
@@ -50,7 +56,7 @@ const EventDetail = ({ event, query }: EventDetailProps): ReactElement => {
     <Column flex style={{ backgroundColor: colors.background }}>
       {isFocused && !isHeaderCompact && <StatusBar style="light" />}
       <ScreenScrollView
-        onRefresh={query.refetch}
+        onRefresh={handleRefresh}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
           setIsHeaderCompact(nativeEvent.contentOffset.y > COMPACT_HEADER_OFFSET)
