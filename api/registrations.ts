@@ -14,7 +14,7 @@ const applyOwnRegistration = (previousEvent: Event, registration: Registration):
   };
   queryClient.setQueryData(["events", event.id], event);
   storeRegistration({ ...registration, event });
-  void invalidateResources("events", "registrations");
+  void invalidateResources("events", "registrations", "teams");
 };
 
 export const useRegister = (event: Event): UseMutationResult<Registration, Error, void> =>

@@ -18,21 +18,22 @@ const fetchRegistrations = async (
   return nextCursor ? [...items, ...(await fetchRegistrations(endsAfter, nextCursor))] : items;
 };
 
+/** Replaces the stored registrations, unless a sign-out or a newer sync has aborted `signal`. */
+export const syncTickets = async (signal: AbortSignal): Promise<PlayerRegistration[]> => {
+  const endsAfter = new Date(Date.now() - ENDED_TICKET_RETENTION_MS).toISOString();
+  const registrations = await fetchRegistrations(endsAfter);
+  if (!signal.aborted) {
+    replaceStoredRegistrations(registrations);
+  }
+  return registrations;
+};
+
 /** Returns the stored registrations of the account and syncs them with the server. */
 export const useMyRegistrations = (): QueryState<PlayerRegistration[]> & { isSyncing: boolean } => {
   const { registrations, syncedAt } = useTicketStore();
   const { error, refetch, isFetching, isPending } = useQuery({
     queryKey: ["registrations", "mine"],
-    queryFn: async ({ signal }) => {
-      const fetchedRegistrations = await fetchRegistrations(
-        new Date(Date.now() - ENDED_TICKET_RETENTION_MS).toISOString(),
-      );
-      // A sign-out or a newer sync aborts this one.
-      if (!signal.aborted) {
-        replaceStoredRegistrations(fetchedRegistrations);
-      }
-      return null;
-    },
+    queryFn: ({ signal }) => syncTickets(signal).then(() => null),
   });
   const isSyncing = isPending || isFetching;
   return { data: registrations ?? undefined, dataUpdatedAt: syncedAt, error, refetch, isSyncing };

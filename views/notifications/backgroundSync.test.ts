@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configureApiClient } from "@/api/client";
 import { resetStores } from "@/stores";
 import { useTokenStore } from "@/stores/session";
+import { useTicketStore } from "@/stores/tickets";
 import { buildUser } from "@/test/builders";
 import { FakeApi } from "@/test/fakeApi";
 import { createFakeServices } from "@/test/fakeServices";
@@ -98,6 +99,15 @@ test("a response that arrives after sign-out is ignored", async () => {
 
   expect(service.displayNotification).not.toHaveBeenCalled();
   expect(service.replaceSchedule).not.toHaveBeenCalled();
+});
+
+test("a ticket approved while the app is closed is cached without the notification permission", async () => {
+  const { service, syncPage } = await prepareLaunch({ tickets: [buildApprovedTicket()] });
+  service.getPermission.mockResolvedValue("denied");
+
+  await syncPage(buildPage());
+
+  expect(useTicketStore.getState().registrations).toEqual([buildApprovedTicket()]);
 });
 
 test("a signed-out phone sends no request", async () => {

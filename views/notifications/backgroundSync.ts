@@ -1,5 +1,4 @@
-import { sendRequest } from "@/api/client";
-import type { NotificationService } from "@/device/notifications";
+import { syncTickets } from "@/api/tickets";
 import type { DeviceServices, TokenStorage } from "@/device/services";
 import { i18n } from "@/i18n";
 import { hydrateStores } from "@/stores";
@@ -15,35 +14,27 @@ const restoreSession = async (tokenStorage: TokenStorage): Promise<void> => {
   }
 };
 
-const syncReminders = async (service: NotificationService, signal: AbortSignal): Promise<void> => {
-  const query = { endsAfter: new Date().toISOString() };
-  const { items } = await sendRequest((client) =>
-    client.GET("/me/registrations", { params: { query } }),
-  );
-  if (!signal.aborted) {
-    await service.replaceSchedule(buildReminders(i18n.t, items, Date.now()));
-  }
-};
-
-/** Displays new notifications and updates the reminders. It needs no mounted component. */
+/** Caches new tickets, displays new notifications and updates the reminders, with no screen mounted. */
 export const runBackgroundSync = async ({
   tokenStorage,
   notifications,
 }: DeviceServices): Promise<void> => {
-  if ((await notifications.getPermission()) !== "granted") {
-    return;
-  }
   await restoreSession(tokenStorage);
   const { user } = useSessionStore.getState();
   if (!user) {
     return;
   }
   const signOutController = new AbortController();
+  const { signal } = signOutController;
   const unsubscribe = useTokenStore.subscribe(() => signOutController.abort());
   try {
-    await syncUnreadNotifications(notifications, signOutController.signal);
-    if (user.notifyApprovals) {
-      await syncReminders(notifications, signOutController.signal);
+    const registrations = await syncTickets(signal);
+    if ((await notifications.getPermission()) !== "granted") {
+      return;
+    }
+    await syncUnreadNotifications(notifications, signal);
+    if (user.notifyApprovals && !signal.aborted) {
+      await notifications.replaceSchedule(buildReminders(i18n.t, registrations, Date.now()));
     }
   } finally {
     unsubscribe();
