@@ -5,6 +5,7 @@ import type {
   LocationService,
   TokenStorage,
 } from "@/device/services";
+import { apiUrl } from "./apiUrl";
 import { fakeImagePicker } from "./fakeImagePicker";
 import { fakeMap } from "./fakeMap";
 import { fakeNotifications } from "./fakeNotifications";
@@ -13,9 +14,6 @@ import { fakeScanner } from "./fakeScanner";
 
 const TOKEN_KEY = "preview.token";
 const ATHENS = { lat: 37.9755, lng: 23.7348 };
-
-/** The dev server listens two ports below the preview: 8080 and 8082 under `npm run dev`. */
-const apiUrl = `http://${window.location.hostname}:${Number(window.location.port) - 2}`;
 
 const tokenStorage: TokenStorage = {
   readToken: () => AsyncStorage.getItem(TOKEN_KEY),

@@ -56,9 +56,9 @@ func CreateDatabase(name string) (string, error) {
 	return buildDatabaseURL(name)
 }
 
-// DropDatabase drops the database name if it exists, closing its connections.
+// DropDatabase drops the database name if it exists. PostgreSQL waits 5 seconds for its connections to close.
 func DropDatabase(name string) error {
-	return execAsAdmin("DROP DATABASE IF EXISTS " + quoteName(name) + " WITH (FORCE)")
+	return execAsAdmin("DROP DATABASE IF EXISTS " + quoteName(name))
 }
 
 // CreateMigratedDatabase returns the URL of a database that is dropped when t ends.

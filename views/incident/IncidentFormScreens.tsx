@@ -3,8 +3,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type IncidentScope, useDeleteIncident, useIncident } from "@/api/incidents";
-import { IconButton, QueryView, Screen } from "@/components";
-import { MutationSheet } from "@/components/MutationSheet";
+import { IconButton, MutationSheet, QueryView, Screen } from "@/components";
 import { IncidentForm } from "./IncidentForm";
 import { getIncidentListPath } from "./incidentPath";
 

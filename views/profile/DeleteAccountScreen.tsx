@@ -14,6 +14,7 @@ import {
   Icon,
   ListGroup,
   ListRow,
+  MutationSheet,
   QueryView,
   Row,
   Screen,
@@ -23,7 +24,6 @@ import {
   StaleDataNotice,
   Text,
 } from "@/components";
-import { MutationSheet } from "@/components/MutationSheet";
 import { PendingScansNotice } from "./PendingScansNotice";
 
 const CONSEQUENCES = [

@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useUpdateUser } from "@/api/account";
 import { buildImageUri, useSetAvatar } from "@/api/images";
 import type { User } from "@/api/schema";
-import { Button, FormTextField, Sheet, showFormError } from "@/components";
-import { ImageField } from "@/components/ImageField";
+import { Button, FormTextField, ImageField, Sheet, showFormError } from "@/components";
 import { getErrorMessage } from "@/utils/errorMessage";
 import { validateName } from "@/utils/validation";
 

@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useCancelRegistration } from "@/api/registrations";
 import type { Event, Registration } from "@/api/schema";
-import { MutationSheet } from "@/components/MutationSheet";
 
 interface CancelRegistrationSheetProps {
   event: Event;

@@ -5,8 +5,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Team, TeamMember } from "@/api/schema";
 import { useDeleteTeam } from "@/api/teams";
-import { ListGroup, ListRow, Section, Sheet, Text } from "@/components";
-import { MutationSheet } from "@/components/MutationSheet";
+import { ListGroup, ListRow, MutationSheet, Section, Sheet, Text } from "@/components";
 import { TransferSheet } from "./MemberSheet";
 import { getMemberRowContent } from "./memberRowContent";
 

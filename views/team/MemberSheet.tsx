@@ -5,8 +5,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { TeamMember } from "@/api/schema";
 import { useRemoveMember, useTransferCaptaincy } from "@/api/teamMembers";
-import { ListGroup, ListRow, Sheet } from "@/components";
-import { MutationSheet } from "@/components/MutationSheet";
+import { ListGroup, ListRow, MutationSheet, Sheet } from "@/components";
 import { getMemberName } from "./memberRowContent";
 
 interface MemberSheetProps {

@@ -9,11 +9,11 @@ import {
   Button,
   ListGroup,
   ListRow,
+  MutationSheet,
   ScreenFooter,
   showErrorToast,
   showSuccessToast,
 } from "@/components";
-import { MutationSheet } from "@/components/MutationSheet";
 
 interface MembershipProps {
   team: TeamSummary;

@@ -9,13 +9,13 @@ import {
   Button,
   DiscardGuard,
   FormTextField,
+  ImageField,
   ScreenFooter,
   ScreenScrollView,
   Section,
   showFormError,
   showSuccessToast,
 } from "@/components";
-import { ImageField } from "@/components/ImageField";
 import { TEAM_LINK_TYPES } from "@/models/teamLink";
 import { getErrorMessage } from "@/utils/errorMessage";
 import {
