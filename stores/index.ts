@@ -1,5 +1,6 @@
 // Routes load lazily, so every persisted store is imported here to be registered before hydration.
 import "./attendeeLists";
+import "./chronoDefaults";
 import "./discoverFilters";
 import "./notifications";
 import "./preferences";

@@ -10,6 +10,17 @@ security:
   - bearerToken: []
 
 paths:
+  /health:
+    get:
+      operationId: getHealth
+      summary: Check that the database answers
+      security: []
+      responses:
+        "200":
+          description: The server is ready.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Health" } } }
+        default: { $ref: "#/components/responses/Failure" }
+
   /auth/code/request:
     post:
       operationId: requestSignInCode
@@ -22,6 +33,7 @@ paths:
         "204":
           description: The mail server accepted the email.
         default: { $ref: "#/components/responses/Failure" }
+
   /auth/code/verify:
     post:
       operationId: verifySignInCode
@@ -35,6 +47,7 @@ paths:
           description: A new session.
           content: { application/json: { schema: { $ref: "#/components/schemas/Session" } } }
         default: { $ref: "#/components/responses/Failure" }
+
   /auth/login:
     post:
       operationId: signInWithPassword
@@ -49,6 +62,7 @@ paths:
           description: A new session.
           content: { application/json: { schema: { $ref: "#/components/schemas/Session" } } }
         default: { $ref: "#/components/responses/Failure" }
+
   /auth/logout:
     post:
       operationId: signOut
@@ -57,6 +71,7 @@ paths:
         "204":
           description: The session is revoked.
         default: { $ref: "#/components/responses/Failure" }
+
   /me:
     get:
       operationId: getMe
@@ -84,6 +99,7 @@ paths:
         "204":
           description: The account is erased. With blockers, the response is 409 `account_deletion_blocked`.
         default: { $ref: "#/components/responses/Failure" }
+
   /me/deletion-blockers:
     get:
       operationId: listDeletionBlockers
@@ -94,6 +110,7 @@ paths:
           content:
             { application/json: { schema: { $ref: "#/components/schemas/DeletionBlockerList" } } }
         default: { $ref: "#/components/responses/Failure" }
+
   /me/password:
     put:
       operationId: setPassword
@@ -105,290 +122,7 @@ paths:
         "204":
           description: The password is set.
         default: { $ref: "#/components/responses/Failure" }
-  /events/{eventId}/attendees:
-    parameters: [{ $ref: "#/components/parameters/EventId" }]
-    get:
-      operationId: getAttendeeList
-      summary: Download the approved players and the weapon rules, for the organizer and staff
-      parameters:
-        - name: knownDigest
-          in: query
-          description: The `digest` of the list that the caller has stored.
-          schema: { type: string, maxLength: 64 }
-      responses:
-        "200":
-          description: The whole list in one response, so that it is a consistent snapshot.
-          content: { application/json: { schema: { $ref: "#/components/schemas/AttendeeList" } } }
-        default: { $ref: "#/components/responses/Failure" }
-  /events/{eventId}/attendees/{registrationId}/booking-code:
-    parameters:
-      - $ref: "#/components/parameters/EventId"
-      - $ref: "#/components/parameters/RegistrationId"
-    post:
-      operationId: reissueBookingCode
-      summary: Replace a booking code and notify the player, as the organizer
-      responses:
-        "200":
-          description: The attendee with the new code.
-          content: { application/json: { schema: { $ref: "#/components/schemas/Attendee" } } }
-        default: { $ref: "#/components/responses/Failure" }
-  /events/{eventId}/check-ins:
-    parameters: [{ $ref: "#/components/parameters/EventId" }]
-    post:
-      operationId: createCheckIn
-      summary: Check a player in, as the organizer or staff
-      requestBody:
-        required: true
-        content: { application/json: { schema: { $ref: "#/components/schemas/ScanInput" } } }
-      responses:
-        "201":
-          description: >-
-            The check-in. Another scan of the same ticket gets 409 `already_checked_in` with
-            `existingCheckIn`.
-          content: { application/json: { schema: { $ref: "#/components/schemas/CheckIn" } } }
-        default: { $ref: "#/components/responses/Failure" }
-    get:
-      operationId: listCheckIns
-      summary: List check-ins, undone ones included, by ascending revision, for the organizer and staff
-      parameters:
-        - name: afterRevision
-          in: query
-          description: The `revision` of the last item that the caller has received from this list.
-          schema: { type: integer, format: int64, minimum: 0 }
-      responses:
-        "200":
-          description: Up to 100 check-ins.
-          content: { application/json: { schema: { $ref: "#/components/schemas/CheckInList" } } }
-        default: { $ref: "#/components/responses/Failure" }
-  /events/{eventId}/check-ins/{checkInId}/undo:
-    parameters:
-      - $ref: "#/components/parameters/EventId"
-      - { name: checkInId, in: path, required: true, schema: { type: string, format: uuid } }
-    post:
-      operationId: undoCheckIn
-      summary: Return a checked-in registration to approved, as the organizer
-      responses:
-        "200":
-          description: The check-in with `undoneAt`.
-          content: { application/json: { schema: { $ref: "#/components/schemas/CheckIn" } } }
-        default: { $ref: "#/components/responses/Failure" }
-  /events/{eventId}/chrono-readings:
-    parameters: [{ $ref: "#/components/parameters/EventId" }]
-    post:
-      operationId: addChronoReading
-      summary: Add a re-test or a sidearm to the check-in of a ticket, as the organizer or staff
-      requestBody:
-        required: true
-        content: { application/json: { schema: { $ref: "#/components/schemas/ScanInput" } } }
-      responses:
-        "201":
-          description: The check-in with all of its readings.
-          content: { application/json: { schema: { $ref: "#/components/schemas/CheckIn" } } }
-        default: { $ref: "#/components/responses/Failure" }
-  /events/{eventId}/staff:
-    parameters: [{ $ref: "#/components/parameters/EventId" }]
-    get:
-      operationId: listEventStaff
-      summary: List the staff of an event for its organizer, oldest first
-      responses:
-        "200":
-          description: All staff members.
-          content: { application/json: { schema: { $ref: "#/components/schemas/EventStaffList" } } }
-        default: { $ref: "#/components/responses/Failure" }
-    post:
-      operationId: addEventStaffMember
-      summary: Name a staff member by email, as the organizer
-      requestBody:
-        required: true
-        content: { application/json: { schema: { $ref: "#/components/schemas/EventStaffInput" } } }
-      responses:
-        "201":
-          description: The same with and without an account. Adding twice returns the existing member.
-          content: { application/json: { schema: { $ref: "#/components/schemas/EventStaffMember" } } }
-        default: { $ref: "#/components/responses/Failure" }
-  /events/{eventId}/staff/{staffMemberId}:
-    parameters:
-      - $ref: "#/components/parameters/EventId"
-      - { name: staffMemberId, in: path, required: true, schema: { type: string, format: uuid } }
-    delete:
-      operationId: removeEventStaffMember
-      summary: Remove a staff member, as the organizer
-      responses:
-        "204": { description: The member was removed. Their check-ins stay. }
-        default: { $ref: "#/components/responses/Failure" }
-  /me/check-ins:
-    get:
-      operationId: getCheckInHistory
-      summary: List the caller's check-ins, newest first
-      parameters:
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
-      responses:
-        "200":
-          description: One page of check-ins, with the totals of all pages.
-          content: { application/json: { schema: { $ref: "#/components/schemas/CheckInHistory" } } }
-        default: { $ref: "#/components/responses/Failure" }
-  /health:
-    get:
-      operationId: getHealth
-      summary: Check that the database answers
-      security: []
-      responses:
-        "200":
-          description: The server is ready.
-          content: { application/json: { schema: { $ref: "#/components/schemas/Health" } } }
-        default: { $ref: "#/components/responses/Failure" }
-  /discover/fields:
-    get:
-      operationId: listDiscoverFields
-      summary: List the fields of the events that `GET /events` returns for the same filter
-      parameters:
-        - { name: lat, in: query, schema: { $ref: "#/components/schemas/Latitude" } }
-        - { name: lng, in: query, schema: { $ref: "#/components/schemas/Longitude" } }
-        - {
-            name: radiusKm,
-            in: query,
-            schema: { type: number, format: double, minimum: 1, maximum: 20000 },
-          }
-        - { name: startDate, in: query, schema: { type: string, format: date } }
-        - { name: endDate, in: query, schema: { type: string, format: date } }
-        - { name: fieldId, in: query, schema: { type: string, format: uuid } }
-      responses:
-        "200":
-          description: Every matching field, by name. The list has no pages, because the map clusters all of it.
-          content:
-            { application/json: { schema: { $ref: "#/components/schemas/DiscoverFieldList" } } }
-        default: { $ref: "#/components/responses/Failure" }
-  /events:
-    get:
-      operationId: listEvents
-      summary: List the published events that have not started, soonest first
-      parameters:
-        - { name: lat, in: query, schema: { $ref: "#/components/schemas/Latitude" } }
-        - { name: lng, in: query, schema: { $ref: "#/components/schemas/Longitude" } }
-        - {
-            name: radiusKm,
-            in: query,
-            schema: { type: number, format: double, minimum: 1, maximum: 20000 },
-          }
-        - { name: startDate, in: query, schema: { type: string, format: date } }
-        - { name: endDate, in: query, schema: { type: string, format: date } }
-        - { name: fieldId, in: query, schema: { type: string, format: uuid } }
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
-      responses:
-        "200":
-          description: One page of events. `lat` and `lng` go together; `radiusKm` then defaults to 100.
-          content: { application/json: { schema: { $ref: "#/components/schemas/EventSummaryList" } } }
-        default: { $ref: "#/components/responses/Failure" }
-    post:
-      operationId: createEvent
-      summary: Create a draft on a field that the caller owns
-      requestBody:
-        required: true
-        content: { application/json: { schema: { $ref: "#/components/schemas/EventInput" } } }
-      responses:
-        "201":
-          description: The draft.
-          content: { application/json: { schema: { $ref: "#/components/schemas/Event" } } }
-        default: { $ref: "#/components/responses/Failure" }
-  /events/{eventId}:
-    parameters: [{ $ref: "#/components/parameters/EventId" }]
-    get:
-      operationId: getEvent
-      summary: Get an event
-      responses:
-        "200":
-          description: The event.
-          content: { application/json: { schema: { $ref: "#/components/schemas/Event" } } }
-        default: { $ref: "#/components/responses/Failure" }
-    put:
-      operationId: updateEvent
-      summary: Replace a draft or a published event
-      requestBody:
-        required: true
-        content: { application/json: { schema: { $ref: "#/components/schemas/EventInput" } } }
-      responses:
-        "200":
-          description: The updated event. An overlap is 409 `booking_conflict`.
-          content: { application/json: { schema: { $ref: "#/components/schemas/Event" } } }
-        default: { $ref: "#/components/responses/Failure" }
-    delete:
-      operationId: deleteEvent
-      summary: Delete an event, or archive it when others have history with it
-      responses:
-        "204":
-          description: The event has left every list.
-        default: { $ref: "#/components/responses/Failure" }
-  /events/{eventId}/publish:
-    parameters: [{ $ref: "#/components/parameters/EventId" }]
-    post:
-      operationId: publishEvent
-      summary: Book the field parts and publish a draft
-      responses:
-        "200":
-          description: The published event. An overlap is 409 `booking_conflict`.
-          content: { application/json: { schema: { $ref: "#/components/schemas/Event" } } }
-        default: { $ref: "#/components/responses/Failure" }
-  /events/{eventId}/cancel:
-    parameters: [{ $ref: "#/components/parameters/EventId" }]
-    post:
-      operationId: cancelEvent
-      summary: Cancel an event and notify its registrants
-      requestBody:
-        required: true
-        content: { application/json: { schema: { $ref: "#/components/schemas/EventCancellation" } } }
-      responses:
-        "200":
-          description: The cancelled event.
-          content: { application/json: { schema: { $ref: "#/components/schemas/Event" } } }
-        default: { $ref: "#/components/responses/Failure" }
-  /fields/{fieldId}/bookings:
-    parameters: [{ $ref: "#/components/parameters/FieldId" }]
-    get:
-      operationId: listFieldBookings
-      summary: List the bookings that overlap the Athens dates from startDate to endDate
-      parameters:
-        - { name: startDate, in: query, schema: { type: string, format: date } }
-        - { name: endDate, in: query, schema: { type: string, format: date } }
-      responses:
-        "200":
-          description: The bookings. `startDate` defaults to today and `endDate` to a year after `startDate`.
-          content:
-            { application/json: { schema: { $ref: "#/components/schemas/FieldPartBookingList" } } }
-        default: { $ref: "#/components/responses/Failure" }
-  /me/events:
-    get:
-      operationId: listMyEvents
-      summary: List the events that the caller organizes or staffs
-      parameters:
-        - {
-            name: group,
-            in: query,
-            required: true,
-            schema: { $ref: "#/components/schemas/EventGroup" },
-          }
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
-      responses:
-        "200":
-          description: One page of events, latest first for `past` and soonest first otherwise.
-          content: { application/json: { schema: { $ref: "#/components/schemas/EventSummaryList" } } }
-        default: { $ref: "#/components/responses/Failure" }
-  /me/registrations:
-    get:
-      operationId: listMyRegistrations
-      summary: List the caller's registrations with their events, latest event first
-      parameters:
-        - { name: endsAfter, in: query, schema: { type: string, format: date-time } }
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
-      responses:
-        "200":
-          description: One page of registrations.
-          content:
-            { application/json: { schema: { $ref: "#/components/schemas/PlayerRegistrationList" } } }
-        default: { $ref: "#/components/responses/Failure" }
+
   /fields:
     post:
       operationId: createField
@@ -401,6 +135,7 @@ paths:
           description: The new field.
           content: { application/json: { schema: { $ref: "#/components/schemas/Field" } } }
         default: { $ref: "#/components/responses/Failure" }
+
   /fields/{fieldId}:
     parameters: [{ $ref: "#/components/parameters/FieldId" }]
     get:
@@ -434,6 +169,7 @@ paths:
       responses:
         "204": { description: The field is in no list any more. }
         default: { $ref: "#/components/responses/Failure" }
+
   /me/fields:
     get:
       operationId: listMyFields
@@ -446,200 +182,198 @@ paths:
           description: One page of fields.
           content: { application/json: { schema: { $ref: "#/components/schemas/FieldList" } } }
         default: { $ref: "#/components/responses/Failure" }
-  /teams/{teamId}/logo:
-    parameters:
-      - $ref: "#/components/parameters/TeamId"
-    put:
-      operationId: uploadTeamLogo
-      summary: Replace the logo of a team
-      tags: [non-json]
-      requestBody:
-        required: true
-        content:
-          multipart/form-data: { schema: { $ref: "#/components/schemas/ImageUpload" } }
-      responses:
-        "200":
-          description: The team.
-          content:
-            application/json: { schema: { $ref: "#/components/schemas/Team" } }
-        default: { $ref: "#/components/responses/Failure" }
-    delete:
-      operationId: deleteTeamLogo
-      summary: Remove the logo of a team
-      responses:
-        "200":
-          description: The team.
-          content:
-            application/json: { schema: { $ref: "#/components/schemas/Team" } }
-        default: { $ref: "#/components/responses/Failure" }
-  /me/avatar:
-    put:
-      operationId: uploadAvatar
-      summary: Replace the caller's avatar
-      tags: [non-json]
-      requestBody:
-        required: true
-        content:
-          multipart/form-data: { schema: { $ref: "#/components/schemas/ImageUpload" } }
-      responses:
-        "200":
-          description: The user.
-          content:
-            application/json: { schema: { $ref: "#/components/schemas/User" } }
-        default: { $ref: "#/components/responses/Failure" }
-    delete:
-      operationId: deleteAvatar
-      summary: Remove the caller's avatar
-      responses:
-        "200":
-          description: The user.
-          content:
-            application/json: { schema: { $ref: "#/components/schemas/User" } }
-        default: { $ref: "#/components/responses/Failure" }
-  /images/{imageId}:
-    parameters:
-      - { name: imageId, in: path, required: true, schema: { type: string, format: uuid } }
+
+  /fields/{fieldId}/weather:
+    parameters: [{ $ref: "#/components/parameters/FieldId" }]
     get:
-      operationId: getImage
-      summary: Get a logo or an avatar
+      operationId: getFieldWeather
+      summary: Get the forecast and the fire danger estimate of a field
+      responses:
+        "200":
+          description: The forecast, older than an hour only while the source fails. Without one, the answer is 503 `weather_unavailable`.
+          content: { application/json: { schema: { $ref: "#/components/schemas/FieldWeather" } } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events:
+    get:
+      operationId: listEvents
+      summary: List the published events that have not started, soonest first
+      parameters:
+        - { name: lat, in: query, schema: { $ref: "#/components/schemas/Latitude" } }
+        - { name: lng, in: query, schema: { $ref: "#/components/schemas/Longitude" } }
+        - {
+            name: radiusKm,
+            in: query,
+            schema: { type: number, format: double, minimum: 1, maximum: 20000 },
+          }
+        - { name: startDate, in: query, schema: { type: string, format: date } }
+        - { name: endDate, in: query, schema: { type: string, format: date } }
+        - { name: fieldId, in: query, schema: { type: string, format: uuid } }
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of events. `lat` and `lng` go together; `radiusKm` then defaults to 100.
+          content:
+            { application/json: { schema: { $ref: "#/components/schemas/EventSummaryList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+    post:
+      operationId: createEvent
+      summary: Create a draft on a field that the caller owns
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/EventInput" } } }
+      responses:
+        "201":
+          description: The draft.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Event" } } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{eventId}:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    get:
+      operationId: getEvent
+      summary: Get an event
+      responses:
+        "200":
+          description: The event.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Event" } } }
+        default: { $ref: "#/components/responses/Failure" }
+    put:
+      operationId: updateEvent
+      summary: Replace a draft or a published event
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/EventInput" } } }
+      responses:
+        "200":
+          description: The updated event. An overlap is 409 `booking_conflict`.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Event" } } }
+        default: { $ref: "#/components/responses/Failure" }
+    delete:
+      operationId: deleteEvent
+      summary: Delete an event, or archive it when others have history with it
+      responses:
+        "204":
+          description: The event has left every list.
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{eventId}/publish:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    post:
+      operationId: publishEvent
+      summary: Book the field parts and publish a draft
+      responses:
+        "200":
+          description: The published event. An overlap is 409 `booking_conflict`.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Event" } } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{eventId}/cancel:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    post:
+      operationId: cancelEvent
+      summary: Cancel an event and notify its registrants
+      requestBody:
+        required: true
+        content:
+          { application/json: { schema: { $ref: "#/components/schemas/EventCancellation" } } }
+      responses:
+        "200":
+          description: The cancelled event.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Event" } } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /fields/{fieldId}/bookings:
+    parameters: [{ $ref: "#/components/parameters/FieldId" }]
+    get:
+      operationId: listFieldBookings
+      summary: List the bookings that overlap the Athens dates from startDate to endDate
+      parameters:
+        - { name: startDate, in: query, schema: { type: string, format: date } }
+        - { name: endDate, in: query, schema: { type: string, format: date } }
+      responses:
+        "200":
+          description: The bookings. `startDate` defaults to today and `endDate` to a year after `startDate`.
+          content:
+            { application/json: { schema: { $ref: "#/components/schemas/FieldPartBookingList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /me/events:
+    get:
+      operationId: listMyEvents
+      summary: List the events that the caller organizes or staffs
+      parameters:
+        - {
+            name: group,
+            in: query,
+            required: true,
+            schema: { $ref: "#/components/schemas/EventGroup" },
+          }
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of events, latest first for `past` and soonest first otherwise.
+          content:
+            { application/json: { schema: { $ref: "#/components/schemas/EventSummaryList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /me/registrations:
+    get:
+      operationId: listMyRegistrations
+      summary: List the caller's registrations with their events, latest event first
+      parameters:
+        - { name: endsAfter, in: query, schema: { type: string, format: date-time } }
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of registrations.
+          content:
+            {
+              application/json: { schema: { $ref: "#/components/schemas/PlayerRegistrationList" } },
+            }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /discover/fields:
+    get:
+      operationId: listDiscoverFields
+      summary: List the fields of the events that `GET /events` returns for the same filter
+      parameters:
+        - { name: lat, in: query, schema: { $ref: "#/components/schemas/Latitude" } }
+        - { name: lng, in: query, schema: { $ref: "#/components/schemas/Longitude" } }
+        - {
+            name: radiusKm,
+            in: query,
+            schema: { type: number, format: double, minimum: 1, maximum: 20000 },
+          }
+        - { name: startDate, in: query, schema: { type: string, format: date } }
+        - { name: endDate, in: query, schema: { type: string, format: date } }
+        - { name: fieldId, in: query, schema: { type: string, format: uuid } }
+      responses:
+        "200":
+          description: Every matching field, by name. The list has no pages, because the map clusters all of it.
+          content:
+            { application/json: { schema: { $ref: "#/components/schemas/DiscoverFieldList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /share/events/{eventId}:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    get:
+      operationId: getEventSharePage
+      summary: Get the web page that opens an event in the app
       tags: [non-json]
       security: []
       responses:
         "200":
-          description: The image. Its content never changes, so it may be cached for a year.
-          content:
-            image/jpeg: { schema: { type: string, format: binary } }
-            image/png: { schema: { type: string, format: binary } }
+          description: The title, date and field of the event, with a link to the app.
+          content: { text/html: { schema: { type: string } } }
+        "404":
+          description: The event is a draft, was deleted or never existed.
+          content: { text/html: { schema: { type: string } } }
         default: { $ref: "#/components/responses/Failure" }
-  /teams/{teamId}/incidents:
-    parameters:
-      - $ref: "#/components/parameters/TeamId"
-    get:
-      operationId: listTeamIncidents
-      summary: List the incidents of a team for its captain, latest first
-      parameters:
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
-      responses:
-        "200":
-          description: One page of incidents.
-          content:
-            application/json: { schema: { $ref: "#/components/schemas/IncidentList" } }
-        default: { $ref: "#/components/responses/Failure" }
-    post:
-      operationId: createTeamIncident
-      summary: Record a team incident
-      requestBody:
-        required: true
-        content:
-          application/json: { schema: { $ref: "#/components/schemas/IncidentInput" } }
-      responses:
-        "201":
-          description: The incident.
-          content:
-            application/json: { schema: { $ref: "#/components/schemas/Incident" } }
-        default: { $ref: "#/components/responses/Failure" }
-  /events/{eventId}/incidents:
-    parameters:
-      - $ref: "#/components/parameters/EventId"
-    get:
-      operationId: listEventIncidents
-      summary: List the organizer's own and the linked team incidents of an event, latest first
-      parameters:
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
-      responses:
-        "200":
-          description: One page of incidents.
-          content:
-            application/json: { schema: { $ref: "#/components/schemas/IncidentList" } }
-        default: { $ref: "#/components/responses/Failure" }
-    post:
-      operationId: createEventIncident
-      summary: Record an incident that only the organizer can read
-      requestBody:
-        required: true
-        content:
-          application/json: { schema: { $ref: "#/components/schemas/IncidentInput" } }
-      responses:
-        "201":
-          description: The incident.
-          content:
-            application/json: { schema: { $ref: "#/components/schemas/Incident" } }
-        default: { $ref: "#/components/responses/Failure" }
-  /incidents/{incidentId}:
-    parameters:
-      - { name: incidentId, in: path, required: true, schema: { type: string, format: uuid } }
-    get:
-      operationId: getIncident
-      summary: Get an incident
-      responses:
-        "200":
-          description: The incident.
-          content:
-            application/json: { schema: { $ref: "#/components/schemas/Incident" } }
-        default: { $ref: "#/components/responses/Failure" }
-    put:
-      operationId: updateIncident
-      summary: Replace an incident
-      requestBody:
-        required: true
-        content:
-          application/json: { schema: { $ref: "#/components/schemas/IncidentInput" } }
-      responses:
-        "200":
-          description: The updated incident.
-          content:
-            application/json: { schema: { $ref: "#/components/schemas/Incident" } }
-        default: { $ref: "#/components/responses/Failure" }
-    delete:
-      operationId: deleteIncident
-      summary: Delete an incident
-      responses:
-        "204":
-          description: The incident is deleted.
-        default: { $ref: "#/components/responses/Failure" }
-  /me/notifications:
-    get:
-      operationId: listMyNotifications
-      summary: List the caller's notifications, newest first, in the language of Accept-Language
-      parameters:
-        - { name: unreadOnly, in: query, schema: { type: boolean } }
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
-      responses:
-        "200":
-          description: One page of notifications.
-          content: { application/json: { schema: { $ref: "#/components/schemas/NotificationList" } } }
-        default: { $ref: "#/components/responses/Failure" }
-  /me/notifications/read:
-    post:
-      operationId: markAllNotificationsRead
-      summary: Mark every notification of the caller as read
-      responses:
-        "204": { description: No notification is unread. }
-        default: { $ref: "#/components/responses/Failure" }
-  /notifications/{notificationId}/read:
-    parameters:
-      - { name: notificationId, in: path, required: true, schema: { type: string, format: uuid } }
-    post:
-      operationId: markNotificationRead
-      summary: Mark one notification as read
-      responses:
-        "204": { description: "The notification is read. Repeating the request keeps `readAt`." }
-        default: { $ref: "#/components/responses/Failure" }
-  /ws:
-    get:
-      operationId: openWebSocket
-      summary: Open the WebSocket that reports changes
-      description: |
-        A client that cannot set the Authorization header offers two subprotocols: `bearer`, then the
-        token. The server sends each `RealtimeMessage` as a text frame and expects only pongs. Close
-        code 1008 means that the session is revoked; after any other, reconnect.
-      tags: [non-json]
-      responses:
-        "101": { description: The connection is a WebSocket. }
-        default: { $ref: "#/components/responses/Failure" }
+
   /events/{eventId}/registrations:
     parameters: [{ $ref: "#/components/parameters/EventId" }]
     post:
@@ -664,8 +398,10 @@ paths:
       responses:
         "200":
           description: One page of registrations.
-          content: { application/json: { schema: { $ref: "#/components/schemas/RegistrationList" } } }
+          content:
+            { application/json: { schema: { $ref: "#/components/schemas/RegistrationList" } } }
         default: { $ref: "#/components/responses/Failure" }
+
   /events/{eventId}/registration-references:
     parameters: [{ $ref: "#/components/parameters/EventId" }]
     get:
@@ -684,6 +420,7 @@ paths:
                 { schema: { $ref: "#/components/schemas/RegistrationReferenceList" } },
             }
         default: { $ref: "#/components/responses/Failure" }
+
   /events/{eventId}/registration-export:
     parameters: [{ $ref: "#/components/parameters/EventId" }]
     get:
@@ -694,6 +431,7 @@ paths:
           description: Semicolon-separated UTF-8 with a BOM, in the language of Accept-Language.
           content: { text/csv: { schema: { type: string } } }
         default: { $ref: "#/components/responses/Failure" }
+
   /events/{eventId}/announcements:
     parameters: [{ $ref: "#/components/parameters/EventId" }]
     post:
@@ -701,12 +439,14 @@ paths:
       summary: Send a message to the pending, approved and checked-in players
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: "#/components/schemas/AnnouncementInput" } } }
+        content:
+          { application/json: { schema: { $ref: "#/components/schemas/AnnouncementInput" } } }
       responses:
         "201":
           description: The announcement. Repeating the latest text within 10 minutes sends nothing.
           content: { application/json: { schema: { $ref: "#/components/schemas/Announcement" } } }
         default: { $ref: "#/components/responses/Failure" }
+
   /events/{eventId}/registration-decisions:
     parameters: [{ $ref: "#/components/parameters/EventId" }]
     post:
@@ -725,6 +465,7 @@ paths:
                 { schema: { $ref: "#/components/schemas/RegistrationDecisionResult" } },
             }
         default: { $ref: "#/components/responses/Failure" }
+
   /registrations/{registrationId}/cancel:
     parameters: [{ $ref: "#/components/parameters/RegistrationId" }]
     post:
@@ -735,21 +476,139 @@ paths:
           description: The cancelled registration.
           content: { application/json: { schema: { $ref: "#/components/schemas/Registration" } } }
         default: { $ref: "#/components/responses/Failure" }
-  /share/events/{eventId}:
+
+  /events/{eventId}/attendees:
     parameters: [{ $ref: "#/components/parameters/EventId" }]
     get:
-      operationId: getEventSharePage
-      summary: Get the web page that opens an event in the app
-      tags: [non-json]
-      security: []
+      operationId: getAttendeeList
+      summary: Download the approved players and the weapon rules, for the organizer and staff
+      parameters:
+        - name: knownDigest
+          in: query
+          description: The `digest` of the list that the caller has stored.
+          schema: { type: string, maxLength: 64 }
       responses:
         "200":
-          description: The title, date and field of the event, with a link to the app.
-          content: { text/html: { schema: { type: string } } }
-        "404":
-          description: The event is a draft, was deleted or never existed.
-          content: { text/html: { schema: { type: string } } }
+          description: The whole list in one response, so that it is a consistent snapshot.
+          content: { application/json: { schema: { $ref: "#/components/schemas/AttendeeList" } } }
         default: { $ref: "#/components/responses/Failure" }
+
+  /events/{eventId}/attendees/{registrationId}/booking-code:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+      - $ref: "#/components/parameters/RegistrationId"
+    post:
+      operationId: reissueBookingCode
+      summary: Replace a booking code and notify the player, as the organizer
+      responses:
+        "200":
+          description: The attendee with the new code.
+          content: { application/json: { schema: { $ref: "#/components/schemas/Attendee" } } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{eventId}/check-ins:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    post:
+      operationId: createCheckIn
+      summary: Check a player in, as the organizer or staff
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/ScanInput" } } }
+      responses:
+        "201":
+          description: >-
+            The check-in. Another scan of the same ticket gets 409 `already_checked_in` with
+            `existingCheckIn`.
+          content: { application/json: { schema: { $ref: "#/components/schemas/CheckIn" } } }
+        default: { $ref: "#/components/responses/Failure" }
+    get:
+      operationId: listCheckIns
+      summary: List check-ins, undone ones included, by ascending revision, for the organizer and staff
+      parameters:
+        - name: afterRevision
+          in: query
+          description: The `revision` of the last item that the caller has received from this list.
+          schema: { type: integer, format: int64, minimum: 0 }
+      responses:
+        "200":
+          description: Up to 100 check-ins.
+          content: { application/json: { schema: { $ref: "#/components/schemas/CheckInList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{eventId}/check-ins/{checkInId}/undo:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+      - { name: checkInId, in: path, required: true, schema: { type: string, format: uuid } }
+    post:
+      operationId: undoCheckIn
+      summary: Return a checked-in registration to approved, as the organizer
+      responses:
+        "200":
+          description: The check-in with `undoneAt`.
+          content: { application/json: { schema: { $ref: "#/components/schemas/CheckIn" } } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{eventId}/chrono-readings:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    post:
+      operationId: addChronoReading
+      summary: Add a re-test or a sidearm to the check-in of a ticket, as the organizer or staff
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/ScanInput" } } }
+      responses:
+        "201":
+          description: The check-in with all of its readings.
+          content: { application/json: { schema: { $ref: "#/components/schemas/CheckIn" } } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{eventId}/staff:
+    parameters: [{ $ref: "#/components/parameters/EventId" }]
+    get:
+      operationId: listEventStaff
+      summary: List the staff of an event for its organizer, oldest first
+      responses:
+        "200":
+          description: All staff members.
+          content: { application/json: { schema: { $ref: "#/components/schemas/EventStaffList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+    post:
+      operationId: addEventStaffMember
+      summary: Name a staff member by email, as the organizer
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/EventStaffInput" } } }
+      responses:
+        "201":
+          description: The same with and without an account. Adding twice returns the existing member.
+          content:
+            { application/json: { schema: { $ref: "#/components/schemas/EventStaffMember" } } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{eventId}/staff/{staffMemberId}:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+      - { name: staffMemberId, in: path, required: true, schema: { type: string, format: uuid } }
+    delete:
+      operationId: removeEventStaffMember
+      summary: Remove a staff member, as the organizer
+      responses:
+        "204": { description: The member was removed. Their check-ins stay. }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /me/check-ins:
+    get:
+      operationId: getCheckInHistory
+      summary: List the caller's check-ins, newest first
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of check-ins, with the totals of all pages.
+          content: { application/json: { schema: { $ref: "#/components/schemas/CheckInHistory" } } }
+        default: { $ref: "#/components/responses/Failure" }
+
   /teams:
     get:
       operationId: listTeams
@@ -777,6 +636,7 @@ paths:
           content:
             application/json: { schema: { $ref: "#/components/schemas/Team" } }
         default: { $ref: "#/components/responses/Failure" }
+
   /me/teams:
     get:
       operationId: listMyTeams
@@ -790,6 +650,7 @@ paths:
           content:
             application/json: { schema: { $ref: "#/components/schemas/TeamSummaryList" } }
         default: { $ref: "#/components/responses/Failure" }
+
   /teams/{teamId}:
     parameters:
       - $ref: "#/components/parameters/TeamId"
@@ -822,6 +683,7 @@ paths:
         "204":
           description: The team has left every list. Its registrations stay valid.
         default: { $ref: "#/components/responses/Failure" }
+
   /teams/{teamId}/join:
     parameters:
       - $ref: "#/components/parameters/TeamId"
@@ -834,6 +696,7 @@ paths:
           content:
             application/json: { schema: { $ref: "#/components/schemas/Team" } }
         default: { $ref: "#/components/responses/Failure" }
+
   /teams/{teamId}/leave:
     parameters:
       - $ref: "#/components/parameters/TeamId"
@@ -844,6 +707,7 @@ paths:
         "204":
           description: Declining also cancels the upcoming registrations that the team made for the caller.
         default: { $ref: "#/components/responses/Failure" }
+
   /teams/{teamId}/join-requests/{joinRequestId}/decision:
     parameters:
       - $ref: "#/components/parameters/TeamId"
@@ -859,6 +723,7 @@ paths:
         "204":
           description: The request has the given status.
         default: { $ref: "#/components/responses/Failure" }
+
   /teams/{teamId}/members:
     parameters:
       - $ref: "#/components/parameters/TeamId"
@@ -875,6 +740,7 @@ paths:
           content:
             application/json: { schema: { $ref: "#/components/schemas/TeamMember" } }
         default: { $ref: "#/components/responses/Failure" }
+
   /teams/{teamId}/invitations:
     parameters:
       - $ref: "#/components/parameters/TeamId"
@@ -891,6 +757,7 @@ paths:
           content:
             application/json: { schema: { $ref: "#/components/schemas/TeamInvitationResult" } }
         default: { $ref: "#/components/responses/Failure" }
+
   /teams/{teamId}/members/{memberId}:
     parameters:
       - $ref: "#/components/parameters/TeamId"
@@ -902,6 +769,7 @@ paths:
         "204":
           description: Withdrawing also cancels the upcoming registrations that the team made for the invitee.
         default: { $ref: "#/components/responses/Failure" }
+
   /teams/{teamId}/captain:
     parameters:
       - $ref: "#/components/parameters/TeamId"
@@ -916,6 +784,7 @@ paths:
         "204":
           description: The caller is now a member.
         default: { $ref: "#/components/responses/Failure" }
+
   /teams/{teamId}/events:
     parameters:
       - $ref: "#/components/parameters/TeamId"
@@ -931,6 +800,7 @@ paths:
           content:
             application/json: { schema: { $ref: "#/components/schemas/TeamEventList" } }
         default: { $ref: "#/components/responses/Failure" }
+
   /events/{eventId}/team-registrations:
     parameters:
       - $ref: "#/components/parameters/EventId"
@@ -956,15 +826,210 @@ paths:
           content:
             application/json: { schema: { $ref: "#/components/schemas/TeamRegistrationResult" } }
         default: { $ref: "#/components/responses/Failure" }
-  /fields/{fieldId}/weather:
-    parameters: [{ $ref: "#/components/parameters/FieldId" }]
-    get:
-      operationId: getFieldWeather
-      summary: Get the forecast and the fire danger estimate of a field
+
+  /teams/{teamId}/logo:
+    parameters:
+      - $ref: "#/components/parameters/TeamId"
+    put:
+      operationId: uploadTeamLogo
+      summary: Replace the logo of a team
+      tags: [non-json]
+      requestBody:
+        required: true
+        content:
+          multipart/form-data: { schema: { $ref: "#/components/schemas/ImageUpload" } }
       responses:
         "200":
-          description: The forecast, older than an hour only while the source fails. Without one, the answer is 503 `weather_unavailable`.
-          content: { application/json: { schema: { $ref: "#/components/schemas/FieldWeather" } } }
+          description: The team.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/Team" } }
+        default: { $ref: "#/components/responses/Failure" }
+    delete:
+      operationId: deleteTeamLogo
+      summary: Remove the logo of a team
+      responses:
+        "200":
+          description: The team.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/Team" } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /me/avatar:
+    put:
+      operationId: uploadAvatar
+      summary: Replace the caller's avatar
+      tags: [non-json]
+      requestBody:
+        required: true
+        content:
+          multipart/form-data: { schema: { $ref: "#/components/schemas/ImageUpload" } }
+      responses:
+        "200":
+          description: The user.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/User" } }
+        default: { $ref: "#/components/responses/Failure" }
+    delete:
+      operationId: deleteAvatar
+      summary: Remove the caller's avatar
+      responses:
+        "200":
+          description: The user.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/User" } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /images/{imageId}:
+    parameters:
+      - { name: imageId, in: path, required: true, schema: { type: string, format: uuid } }
+    get:
+      operationId: getImage
+      summary: Get a logo or an avatar
+      tags: [non-json]
+      security: []
+      responses:
+        "200":
+          description: The image. Its content never changes, so it may be cached for a year.
+          content:
+            image/jpeg: { schema: { type: string, format: binary } }
+            image/png: { schema: { type: string, format: binary } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /teams/{teamId}/incidents:
+    parameters:
+      - $ref: "#/components/parameters/TeamId"
+    get:
+      operationId: listTeamIncidents
+      summary: List the incidents of a team for its captain, latest first
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of incidents.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/IncidentList" } }
+        default: { $ref: "#/components/responses/Failure" }
+    post:
+      operationId: createTeamIncident
+      summary: Record a team incident
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: "#/components/schemas/IncidentInput" } }
+      responses:
+        "201":
+          description: The incident.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/Incident" } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{eventId}/incidents:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+    get:
+      operationId: listEventIncidents
+      summary: List the organizer's own and the linked team incidents of an event, latest first
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of incidents.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/IncidentList" } }
+        default: { $ref: "#/components/responses/Failure" }
+    post:
+      operationId: createEventIncident
+      summary: Record an incident that only the organizer can read
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: "#/components/schemas/IncidentInput" } }
+      responses:
+        "201":
+          description: The incident.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/Incident" } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /incidents/{incidentId}:
+    parameters:
+      - { name: incidentId, in: path, required: true, schema: { type: string, format: uuid } }
+    get:
+      operationId: getIncident
+      summary: Get an incident
+      responses:
+        "200":
+          description: The incident.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/Incident" } }
+        default: { $ref: "#/components/responses/Failure" }
+    put:
+      operationId: updateIncident
+      summary: Replace an incident
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: "#/components/schemas/IncidentInput" } }
+      responses:
+        "200":
+          description: The updated incident.
+          content:
+            application/json: { schema: { $ref: "#/components/schemas/Incident" } }
+        default: { $ref: "#/components/responses/Failure" }
+    delete:
+      operationId: deleteIncident
+      summary: Delete an incident
+      responses:
+        "204":
+          description: The incident is deleted.
+        default: { $ref: "#/components/responses/Failure" }
+
+  /me/notifications:
+    get:
+      operationId: listMyNotifications
+      summary: List the caller's notifications, newest first, in the language of Accept-Language
+      parameters:
+        - { name: unreadOnly, in: query, schema: { type: boolean } }
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of notifications.
+          content:
+            { application/json: { schema: { $ref: "#/components/schemas/NotificationList" } } }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /me/notifications/read:
+    post:
+      operationId: markAllNotificationsRead
+      summary: Mark every notification of the caller as read
+      responses:
+        "204": { description: No notification is unread. }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /notifications/{notificationId}/read:
+    parameters:
+      - { name: notificationId, in: path, required: true, schema: { type: string, format: uuid } }
+    post:
+      operationId: markNotificationRead
+      summary: Mark one notification as read
+      responses:
+        "204": { description: "The notification is read. Repeating the request keeps `readAt`." }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /ws:
+    get:
+      operationId: openWebSocket
+      summary: Open the WebSocket that reports changes
+      description: |
+        A client that cannot set the Authorization header offers two subprotocols: `bearer`, then the
+        token. The server sends each `RealtimeMessage` as a text frame and expects only pongs. Close
+        code 1008 means that the session is revoked; after any other, reconnect.
+      tags: [non-json]
+      responses:
+        "101": { description: The connection is a WebSocket. }
         default: { $ref: "#/components/responses/Failure" }
 
 components:
@@ -991,6 +1056,35 @@ components:
       description: The request was refused or failed.
       content: { application/json: { schema: { $ref: "#/components/schemas/Error" } } }
   schemas:
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status: { type: string }
+    Error:
+      type: object
+      required: [code, message, detail]
+      properties:
+        code: { type: string }
+        message: { type: string, description: "For the user, in the language of Accept-Language." }
+        detail: { type: string, description: Technical English. }
+        fieldErrors: { type: array, items: { $ref: "#/components/schemas/FieldError" } }
+        conflicts:
+          description: Present with the code `booking_conflict`.
+          type: array
+          items: { $ref: "#/components/schemas/FieldPartBooking" }
+        existingCheckIn: { $ref: "#/components/schemas/CheckIn" }
+    FieldError:
+      type: object
+      required: [field, message]
+      properties:
+        field: { type: string, description: "A dotted JSON path or a parameter name." }
+        message: { type: string }
+    Email: { type: string, format: email, maxLength: 254, x-go-type: string }
+    Latitude: { type: number, format: double, minimum: -90, maximum: 90 }
+    Longitude: { type: number, format: double, minimum: -180, maximum: 180 }
+    ImageUrl: { type: string, description: "A path on this server, such as `/images/{imageId}`." }
+
     SignInCode: { type: string, pattern: "^[0-9]{6}$" }
     CodeRequest:
       type: object
@@ -1072,194 +1166,165 @@ components:
       required: [items]
       properties:
         items: { type: array, items: { $ref: "#/components/schemas/DeletionBlocker" } }
-    Attendee:
+
+    Polygon:
+      description: >-
+        A GeoJSON polygon with one closed ring of at most 500 distinct `[lng, lat]` positions. The ring
+        encloses an area and neither crosses nor touches itself.
       type: object
-      required: [id, bookingCode]
+      x-go-type: json.RawMessage
+      x-go-type-skip-optional-pointer: true
+      additionalProperties: false
+      required: [type, coordinates]
       properties:
-        id: { type: string, format: uuid, description: The id of the registration. }
-        bookingCode: { type: string }
-        displayName: { type: string, description: Omitted for a player without an account. }
-        email:
-          type: string
-          description: Only for the organizer, and only in place of a missing `displayName`.
-        teamName: { type: string }
-    AttendeeListEvent:
-      type: object
-      required: [id, title, status, arrivalAt, endAt, isOrganizer, weaponRules]
-      properties:
-        id: { type: string, format: uuid }
-        title: { type: string }
-        status: { $ref: "#/components/schemas/EventStatus" }
-        arrivalAt: { type: string, format: date-time }
-        endAt: { type: string, format: date-time }
-        isOrganizer: { type: boolean, description: False when the caller is a staff member. }
-        weaponRules: { type: array, items: { $ref: "#/components/schemas/WeaponRule" } }
-    AttendeeList:
-      type: object
-      required: [event, digest]
-      properties:
-        event: { $ref: "#/components/schemas/AttendeeListEvent" }
-        digest: { type: string, description: A hash of `items`. A check-in does not change it. }
-        items:
-          description: Omitted when `digest` equals `knownDigest`.
+        type: { type: string, enum: [Polygon] }
+        coordinates:
           type: array
-          items: { $ref: "#/components/schemas/Attendee" }
-    ScanInput:
+          minItems: 1
+          maxItems: 1
+          items:
+            type: array
+            minItems: 4
+            maxItems: 501
+            items:
+              type: array
+              minItems: 2
+              maxItems: 2
+              items: { type: number, format: double, minimum: -180, maximum: 180 }
+    HotspotType: { type: string, enum: [play_area, parking, safe_zone, toilet, chrono, other] }
+    HotspotInput:
       type: object
-      required: [id, bookingCode, fps, bbWeightG, role, scannedAt]
+      required: [name, type, lat, lng]
+      properties:
+        name: { type: string, maxLength: 80 }
+        type: { $ref: "#/components/schemas/HotspotType" }
+        lat: { $ref: "#/components/schemas/Latitude" }
+        lng: { $ref: "#/components/schemas/Longitude" }
+    Hotspot:
+      allOf:
+        - $ref: "#/components/schemas/HotspotInput"
+        - type: object
+          required: [id]
+          properties:
+            id: { type: string, format: uuid }
+    FieldPartInput:
+      type: object
+      required: [name]
       properties:
         id:
-          type: string
-          format: uuid
-          description: Generated by the device. Repeating an upload succeeds and changes nothing.
-        bookingCode: { type: string, pattern: "^[A-HJ-NP-Z2-9]{10}$" }
-        fps: { type: integer, minimum: 50, maximum: 1000 }
-        bbWeightG:
-          description: Rounded to 2 decimals.
-          type: number
-          format: double
-          minimum: 0.12
-          maximum: 0.48
-        role: { $ref: "#/components/schemas/WeaponCategory" }
-        scannedAt: { type: string, format: date-time }
-    ChronoReading:
-      description: "`maxFps` and `maxJoules` are the limits that applied; a role that was not allowed has none."
+          {
+            type: string,
+            format: uuid,
+            description: The stored part to update. Creation ignores it.,
+          }
+        name: { type: string, minLength: 1, maxLength: 80 }
+        polygon: { $ref: "#/components/schemas/Polygon" }
+    FieldPart:
       type: object
-      required: [id, role, fps, bbWeightG, joules, isOverLimit, measuredAt]
+      required: [id, name]
       properties:
         id: { type: string, format: uuid }
-        role: { $ref: "#/components/schemas/WeaponCategory" }
-        fps: { type: integer }
-        bbWeightG: { type: number, format: double }
-        joules: { type: number, format: double }
-        maxFps: { type: integer }
-        maxJoules: { type: number, format: double }
-        isOverLimit: { type: boolean }
-        measuredAt: { type: string, format: date-time }
-    CheckIn:
-      description: "`role`, `fps` and `bbWeightG` are those of the scan that created it."
+        name: { type: string }
+        polygon: { $ref: "#/components/schemas/Polygon" }
+    FieldInput:
       type: object
-      required:
-        - id
-        - eventId
-        - registrationId
-        - role
-        - fps
-        - bbWeightG
-        - isOverLimit
-        - readings
-        - scannedAt
-        - syncedAt
-        - revision
+      required: [name, region, lat, lng]
       properties:
-        id: { type: string, format: uuid }
-        eventId: { type: string, format: uuid }
-        registrationId: { type: string, format: uuid }
-        role: { $ref: "#/components/schemas/WeaponCategory" }
-        fps: { type: integer }
-        bbWeightG: { type: number, format: double }
-        isOverLimit:
-          type: boolean
-          description: True when the latest reading of any role is over the limit.
-        readings:
-          description: Oldest first.
+        name: { type: string, minLength: 1, maxLength: 80 }
+        region: { type: string, minLength: 1, maxLength: 80 }
+        lat: { $ref: "#/components/schemas/Latitude" }
+        lng: { $ref: "#/components/schemas/Longitude" }
+        boundary: { $ref: "#/components/schemas/Polygon" }
+        parts:
+          description: Without parts, the field gets one part with its own name and boundary.
           type: array
-          items: { $ref: "#/components/schemas/ChronoReading" }
-        scannedBy: { type: string, format: uuid, description: Omitted after that account is deleted. }
-        scannedByName: { type: string }
-        scannedAt: { type: string, format: date-time, description: The clock of the device. }
-        syncedAt: { type: string, format: date-time, description: The clock of the server. }
-        undoneAt: { type: string, format: date-time }
-        revision: { type: integer, format: int64, description: Increases with every change. }
-    CheckInList:
-      type: object
-      required: [items, hasMore]
-      properties:
-        items: { type: array, items: { $ref: "#/components/schemas/CheckIn" } }
-        hasMore: { type: boolean }
-    CheckInHistoryEntry:
-      allOf:
-        - $ref: "#/components/schemas/CheckIn"
-        - type: object
-          required: [eventTitle, isEventArchived, fieldName]
-          properties:
-            eventTitle: { type: string }
-            isEventArchived: { type: boolean }
-            fieldName: { type: string }
-    CheckInTotals:
-      type: object
-      required: [checkInCount, fieldCount]
-      properties:
-        checkInCount: { type: integer }
-        fieldCount: { type: integer }
-        mostFrequentRole: { $ref: "#/components/schemas/WeaponCategory" }
-    CheckInHistory:
-      type: object
-      required: [items, totals]
-      properties:
-        items: { type: array, items: { $ref: "#/components/schemas/CheckInHistoryEntry" } }
-        totals: { $ref: "#/components/schemas/CheckInTotals" }
-        nextCursor: { type: string }
-    EventStaffInput:
-      type: object
-      required: [email]
-      properties:
-        email: { $ref: "#/components/schemas/Email" }
-    EventStaffMember:
-      type: object
-      required: [id, email, addedAt]
-      properties:
-        id: { type: string, format: uuid }
-        email: { type: string }
-        addedAt: { type: string, format: date-time }
-    EventStaffList:
-      type: object
-      required: [items]
-      properties:
-        items: { type: array, items: { $ref: "#/components/schemas/EventStaffMember" } }
-    Health:
-      type: object
-      required: [status]
-      properties:
-        status: { type: string }
-    Error:
-      type: object
-      required: [code, message, detail]
-      properties:
-        code: { type: string }
-        message: { type: string, description: "For the user, in the language of Accept-Language." }
-        detail: { type: string, description: Technical English. }
-        fieldErrors: { type: array, items: { $ref: "#/components/schemas/FieldError" } }
-        conflicts:
-          description: Present with the code `booking_conflict`.
+          maxItems: 50
+          x-go-type-skip-optional-pointer: true
+          items: { $ref: "#/components/schemas/FieldPartInput" }
+        hotspots:
           type: array
-          items: { $ref: "#/components/schemas/FieldPartBooking" }
-        existingCheckIn: { $ref: "#/components/schemas/CheckIn" }
-    FieldError:
+          maxItems: 200
+          x-go-type-skip-optional-pointer: true
+          items: { $ref: "#/components/schemas/HotspotInput" }
+    FieldSummary:
       type: object
-      required: [field, message]
-      properties:
-        field: { type: string, description: "A dotted JSON path or a parameter name." }
-        message: { type: string }
-    Email: { type: string, format: email, maxLength: 254, x-go-type: string }
-    Latitude: { type: number, format: double, minimum: -90, maximum: 90 }
-    Longitude: { type: number, format: double, minimum: -180, maximum: 180 }
-    ImageUrl: { type: string, description: "A path on this server, such as `/images/{imageId}`." }
-    DiscoverField:
-      type: object
-      required: [id, name, region, lat, lng, eventCount]
+      required: [id, name, region, lat, lng]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
         region: { type: string }
         lat: { $ref: "#/components/schemas/Latitude" }
         lng: { $ref: "#/components/schemas/Longitude" }
-        eventCount: { type: integer, minimum: 1, description: The events that match the filter. }
-    DiscoverFieldList:
+        boundary: { $ref: "#/components/schemas/Polygon" }
+    Field:
+      allOf:
+        - $ref: "#/components/schemas/FieldSummary"
+        - type: object
+          required: [parts, hotspots]
+          properties:
+            ownerId: { type: string, format: uuid }
+            parts: { type: array, items: { $ref: "#/components/schemas/FieldPart" } }
+            hotspots: { type: array, items: { $ref: "#/components/schemas/Hotspot" } }
+    FieldList:
       type: object
       required: [items]
       properties:
-        items: { type: array, items: { $ref: "#/components/schemas/DiscoverField" } }
+        items: { type: array, items: { $ref: "#/components/schemas/Field" } }
+        nextCursor: { type: string }
+
+    WeatherCondition:
+      type: string
+      enum: [clear, partly_cloudy, overcast, fog, drizzle, rain, snow, thunderstorm, unknown]
+    FireDangerBand: { type: string, enum: [low, moderate, high, very_high] }
+    FireDanger:
+      description: An estimate. It is omitted when one of its inputs is missing.
+      type: object
+      required: [score, band]
+      properties:
+        score: { type: integer, minimum: 0, maximum: 100 }
+        band: { $ref: "#/components/schemas/FireDangerBand" }
+    WeatherPoint:
+      description: The weather at one time. A value that the source lacks is omitted.
+      type: object
+      required: [time, condition, isNight]
+      properties:
+        time: { type: string, format: date-time }
+        condition: { $ref: "#/components/schemas/WeatherCondition" }
+        isNight: { type: boolean }
+        temperatureC: { type: number, format: double }
+        humidityPercent: { type: number, format: double }
+        windKmh: { type: number, format: double }
+        rainProbabilityPercent: { type: number, format: double }
+    WeatherDay:
+      description: The weather of one Athens date. `fireDanger` is that of its worst remaining hour.
+      type: object
+      required: [date, condition]
+      properties:
+        date: { type: string, format: date }
+        condition: { $ref: "#/components/schemas/WeatherCondition" }
+        minTemperatureC: { type: number, format: double }
+        maxTemperatureC: { type: number, format: double }
+        rainProbabilityPercent: { type: number, format: double }
+        fireDanger: { $ref: "#/components/schemas/FireDanger" }
+    FieldWeather:
+      type: object
+      required: [fetchedAt, current, hours, days]
+      properties:
+        fetchedAt: { type: string, format: date-time }
+        current: { $ref: "#/components/schemas/WeatherPoint" }
+        recentRainMm: { type: number, format: double, description: The rain of the last 72 hours. }
+        fireDanger: { $ref: "#/components/schemas/FireDanger" }
+        hours:
+          description: From the current hour.
+          type: array
+          maxItems: 24
+          items: { $ref: "#/components/schemas/WeatherPoint" }
+        days:
+          description: From today.
+          type: array
+          maxItems: 10
+          items: { $ref: "#/components/schemas/WeatherDay" }
+
     Schedule:
       description: "arrival ≤ briefing ≤ chrono ≤ start < debrief ≤ end, within 7 days."
       type: object
@@ -1289,7 +1354,8 @@ components:
           minimum: 0.01
           maximum: 20
         minEngagementM: { type: integer, minimum: 0, maximum: 200 }
-        magCapacity: { type: integer, minimum: 1, maximum: 10000, description: Unlimited when omitted. }
+        magCapacity:
+          { type: integer, minimum: 1, maximum: 10000, description: Unlimited when omitted. }
     WeaponRule:
       type: object
       required: [category, maxFps, maxJoules, minEngagementM]
@@ -1314,7 +1380,16 @@ components:
         - $ref: "#/components/schemas/Schedule"
         - type: object
           required:
-            [fieldId, fieldPartIds, title, capacity, feeCents, approvalMode, weaponRules, grenadeRules]
+            [
+              fieldId,
+              fieldPartIds,
+              title,
+              capacity,
+              feeCents,
+              approvalMode,
+              weaponRules,
+              grenadeRules,
+            ]
           properties:
             id:
               description: Chosen by the client on creation, so that repeating the request updates that event.
@@ -1436,216 +1511,23 @@ components:
       properties:
         items: { type: array, items: { $ref: "#/components/schemas/PlayerRegistration" } }
         nextCursor: { type: string }
-    Polygon:
-      description: >-
-        A GeoJSON polygon with one closed ring of at most 500 distinct `[lng, lat]` positions. The ring
-        encloses an area and neither crosses nor touches itself.
+
+    DiscoverField:
       type: object
-      x-go-type: json.RawMessage
-      x-go-type-skip-optional-pointer: true
-      additionalProperties: false
-      required: [type, coordinates]
-      properties:
-        type: { type: string, enum: [Polygon] }
-        coordinates:
-          type: array
-          minItems: 1
-          maxItems: 1
-          items:
-            type: array
-            minItems: 4
-            maxItems: 501
-            items:
-              type: array
-              minItems: 2
-              maxItems: 2
-              items: { type: number, format: double, minimum: -180, maximum: 180 }
-    HotspotType: { type: string, enum: [play_area, parking, safe_zone, toilet, chrono, other] }
-    HotspotInput:
-      type: object
-      required: [name, type, lat, lng]
-      properties:
-        name: { type: string, maxLength: 80 }
-        type: { $ref: "#/components/schemas/HotspotType" }
-        lat: { $ref: "#/components/schemas/Latitude" }
-        lng: { $ref: "#/components/schemas/Longitude" }
-    Hotspot:
-      allOf:
-        - $ref: "#/components/schemas/HotspotInput"
-        - type: object
-          required: [id]
-          properties:
-            id: { type: string, format: uuid }
-    FieldPartInput:
-      type: object
-      required: [name]
-      properties:
-        id: { type: string, format: uuid, description: The stored part to update. Creation ignores it. }
-        name: { type: string, minLength: 1, maxLength: 80 }
-        polygon: { $ref: "#/components/schemas/Polygon" }
-    FieldPart:
-      type: object
-      required: [id, name]
-      properties:
-        id: { type: string, format: uuid }
-        name: { type: string }
-        polygon: { $ref: "#/components/schemas/Polygon" }
-    FieldInput:
-      type: object
-      required: [name, region, lat, lng]
-      properties:
-        name: { type: string, minLength: 1, maxLength: 80 }
-        region: { type: string, minLength: 1, maxLength: 80 }
-        lat: { $ref: "#/components/schemas/Latitude" }
-        lng: { $ref: "#/components/schemas/Longitude" }
-        boundary: { $ref: "#/components/schemas/Polygon" }
-        parts:
-          description: Without parts, the field gets one part with its own name and boundary.
-          type: array
-          maxItems: 50
-          x-go-type-skip-optional-pointer: true
-          items: { $ref: "#/components/schemas/FieldPartInput" }
-        hotspots:
-          type: array
-          maxItems: 200
-          x-go-type-skip-optional-pointer: true
-          items: { $ref: "#/components/schemas/HotspotInput" }
-    FieldSummary:
-      type: object
-      required: [id, name, region, lat, lng]
+      required: [id, name, region, lat, lng, eventCount]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
         region: { type: string }
         lat: { $ref: "#/components/schemas/Latitude" }
         lng: { $ref: "#/components/schemas/Longitude" }
-        boundary: { $ref: "#/components/schemas/Polygon" }
-    Field:
-      allOf:
-        - $ref: "#/components/schemas/FieldSummary"
-        - type: object
-          required: [parts, hotspots]
-          properties:
-            ownerId: { type: string, format: uuid }
-            parts: { type: array, items: { $ref: "#/components/schemas/FieldPart" } }
-            hotspots: { type: array, items: { $ref: "#/components/schemas/Hotspot" } }
-    FieldList:
+        eventCount: { type: integer, minimum: 1, description: The events that match the filter. }
+    DiscoverFieldList:
       type: object
       required: [items]
       properties:
-        items: { type: array, items: { $ref: "#/components/schemas/Field" } }
-        nextCursor: { type: string }
-    ImageUpload:
-      type: object
-      required: [image]
-      properties:
-        image:
-          description: A JPEG, PNG or WebP file of at most 8 MiB and 50 megapixels.
-          type: string
-          format: binary
-    IncidentSeverity: { type: string, enum: [low, medium, high] }
-    IncidentVisibility: { type: string, enum: [team, organizer] }
-    IncidentInput:
-      type: object
-      required: [occurredAt, severity, text]
-      properties:
-        occurredAt: { type: string, format: date-time }
-        severity: { $ref: "#/components/schemas/IncidentSeverity" }
-        text: { type: string, minLength: 1, maxLength: 4000 }
-        eventId:
-          description: Shares a team incident with the organizer. An organizer incident ignores it.
-          type: string
-          format: uuid
-    Incident:
-      type: object
-      required: [id, occurredAt, severity, text, visibility, isEditable, createdAt]
-      properties:
-        id: { type: string, format: uuid }
-        eventId: { type: string, format: uuid }
-        eventTitle: { type: string }
-        teamId: { type: string, format: uuid }
-        teamName: { type: string }
-        authorId: { type: string, format: uuid }
-        authorName: { type: string }
-        occurredAt: { type: string, format: date-time }
-        severity: { $ref: "#/components/schemas/IncidentSeverity" }
-        text: { type: string }
-        visibility: { $ref: "#/components/schemas/IncidentVisibility" }
-        isEditable: { type: boolean, description: Whether the caller may change or delete it. }
-        createdAt: { type: string, format: date-time }
-    IncidentList:
-      type: object
-      required: [items]
-      properties:
-        items: { type: array, items: { $ref: "#/components/schemas/Incident" } }
-        nextCursor: { type: string }
-    NotificationKind: { type: string, enum: [approval, team_request, new_event] }
-    NotificationType:
-      type: string
-      enum:
-        - registration_approved
-        - registration_rejected
-        - registration_reopened
-        - registration_promoted
-        - registered_by_team
-        - booking_code_reissued
-        - event_changed
-        - event_cancelled
-        - event_announcement
-        - event_published
-        - team_invitation
-        - join_requested
-        - join_approved
-        - join_declined
-        - captaincy_received
-    NotificationPayload:
-      type: object
-      required: [type]
-      properties:
-        type: { $ref: "#/components/schemas/NotificationType" }
-        eventId: { type: string, format: uuid }
-        registrationId:
-          description: The caller's registration for the event. Absent once the event has ended.
-          type: string
-          format: uuid
-        teamId: { type: string, format: uuid }
-    Notification:
-      type: object
-      required: [id, userId, kind, payload, title, body, createdAt]
-      properties:
-        id: { type: string, format: uuid }
-        userId: { type: string, format: uuid }
-        kind: { $ref: "#/components/schemas/NotificationKind" }
-        payload: { $ref: "#/components/schemas/NotificationPayload" }
-        title: { type: string }
-        body: { type: string }
-        createdAt: { type: string, format: date-time }
-        readAt: { type: string, format: date-time }
-    NotificationList:
-      type: object
-      required: [items]
-      properties:
-        items: { type: array, items: { $ref: "#/components/schemas/Notification" } }
-        nextCursor: { type: string }
-    RealtimeMessage:
-      description: |
-        Names the data to refetch. `subscription.started` is the first message and repeats whenever
-        messages may have been missed: refetch everything.
-      type: object
-      required: [type]
-      properties:
-        type:
-          type: string
-          enum:
-            - subscription.started
-            - registration.updated
-            - event.published
-            - event.updated
-            - event.cancelled
-            - team.updated
-            - notification.created
-        eventId: { type: string, format: uuid }
-        teamId: { type: string, format: uuid }
+        items: { type: array, items: { $ref: "#/components/schemas/DiscoverField" } }
+
     RegistrationStatus: { type: string, enum: [pending, approved, rejected, cancelled, checked_in] }
     RegistrationStatusChange:
       type: object
@@ -1756,6 +1638,154 @@ components:
         id: { type: string, format: uuid }
         text: { type: string }
         createdAt: { type: string, format: date-time }
+
+    Attendee:
+      type: object
+      required: [id, bookingCode]
+      properties:
+        id: { type: string, format: uuid, description: The id of the registration. }
+        bookingCode: { type: string }
+        displayName: { type: string, description: Omitted for a player without an account. }
+        email:
+          type: string
+          description: Only for the organizer, and only in place of a missing `displayName`.
+        teamName: { type: string }
+    AttendeeListEvent:
+      type: object
+      required: [id, title, status, arrivalAt, endAt, isOrganizer, weaponRules]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        status: { $ref: "#/components/schemas/EventStatus" }
+        arrivalAt: { type: string, format: date-time }
+        endAt: { type: string, format: date-time }
+        isOrganizer: { type: boolean, description: False when the caller is a staff member. }
+        weaponRules: { type: array, items: { $ref: "#/components/schemas/WeaponRule" } }
+    AttendeeList:
+      type: object
+      required: [event, digest]
+      properties:
+        event: { $ref: "#/components/schemas/AttendeeListEvent" }
+        digest: { type: string, description: A hash of `items`. A check-in does not change it. }
+        items:
+          description: Omitted when `digest` equals `knownDigest`.
+          type: array
+          items: { $ref: "#/components/schemas/Attendee" }
+    ScanInput:
+      type: object
+      required: [id, bookingCode, fps, bbWeightG, role, scannedAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the device. Repeating an upload succeeds and changes nothing.
+        bookingCode: { type: string, pattern: "^[A-HJ-NP-Z2-9]{10}$" }
+        fps: { type: integer, minimum: 50, maximum: 1000 }
+        bbWeightG:
+          description: Rounded to 2 decimals.
+          type: number
+          format: double
+          minimum: 0.12
+          maximum: 0.48
+        role: { $ref: "#/components/schemas/WeaponCategory" }
+        scannedAt: { type: string, format: date-time }
+    ChronoReading:
+      description: "`maxFps` and `maxJoules` are the limits that applied; a role that was not allowed has none."
+      type: object
+      required: [id, role, fps, bbWeightG, joules, isOverLimit, measuredAt]
+      properties:
+        id: { type: string, format: uuid }
+        role: { $ref: "#/components/schemas/WeaponCategory" }
+        fps: { type: integer }
+        bbWeightG: { type: number, format: double }
+        joules: { type: number, format: double }
+        maxFps: { type: integer }
+        maxJoules: { type: number, format: double }
+        isOverLimit: { type: boolean }
+        measuredAt: { type: string, format: date-time }
+    CheckIn:
+      description: "`role`, `fps` and `bbWeightG` are those of the scan that created it."
+      type: object
+      required:
+        - id
+        - eventId
+        - registrationId
+        - role
+        - fps
+        - bbWeightG
+        - isOverLimit
+        - readings
+        - scannedAt
+        - syncedAt
+        - revision
+      properties:
+        id: { type: string, format: uuid }
+        eventId: { type: string, format: uuid }
+        registrationId: { type: string, format: uuid }
+        role: { $ref: "#/components/schemas/WeaponCategory" }
+        fps: { type: integer }
+        bbWeightG: { type: number, format: double }
+        isOverLimit:
+          type: boolean
+          description: True when the latest reading of any role is over the limit.
+        readings:
+          description: Oldest first.
+          type: array
+          items: { $ref: "#/components/schemas/ChronoReading" }
+        scannedBy:
+          { type: string, format: uuid, description: Omitted after that account is deleted. }
+        scannedByName: { type: string }
+        scannedAt: { type: string, format: date-time, description: The clock of the device. }
+        syncedAt: { type: string, format: date-time, description: The clock of the server. }
+        undoneAt: { type: string, format: date-time }
+        revision: { type: integer, format: int64, description: Increases with every change. }
+    CheckInList:
+      type: object
+      required: [items, hasMore]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/CheckIn" } }
+        hasMore: { type: boolean }
+    CheckInHistoryEntry:
+      allOf:
+        - $ref: "#/components/schemas/CheckIn"
+        - type: object
+          required: [eventTitle, isEventArchived, fieldName]
+          properties:
+            eventTitle: { type: string }
+            isEventArchived: { type: boolean }
+            fieldName: { type: string }
+    CheckInTotals:
+      type: object
+      required: [checkInCount, fieldCount]
+      properties:
+        checkInCount: { type: integer }
+        fieldCount: { type: integer }
+        mostFrequentRole: { $ref: "#/components/schemas/WeaponCategory" }
+    CheckInHistory:
+      type: object
+      required: [items, totals]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/CheckInHistoryEntry" } }
+        totals: { $ref: "#/components/schemas/CheckInTotals" }
+        nextCursor: { type: string }
+    EventStaffInput:
+      type: object
+      required: [email]
+      properties:
+        email: { $ref: "#/components/schemas/Email" }
+    EventStaffMember:
+      type: object
+      required: [id, email, addedAt]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        addedAt: { type: string, format: date-time }
+    EventStaffList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/EventStaffMember" } }
+
     TeamLinkType: { type: string, enum: [facebook, instagram, youtube, web] }
     TeamLink:
       type: object
@@ -1778,7 +1808,8 @@ components:
     TeamViewerRole: { type: string, enum: [captain, member, invitee, requester, none] }
     TeamSummary:
       type: object
-      required: [id, name, captainId, captainName, memberCount, joinRequestCount, viewerRole, createdAt]
+      required:
+        [id, name, captainId, captainName, memberCount, joinRequestCount, viewerRole, createdAt]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
@@ -1786,7 +1817,8 @@ components:
         captainId: { type: string, format: uuid }
         captainName: { type: string }
         memberCount: { type: integer, description: Includes invitees only for the captain. }
-        joinRequestCount: { type: integer, description: Pending requests; 0 except for the captain. }
+        joinRequestCount:
+          { type: integer, description: Pending requests; 0 except for the captain. }
         viewerRole: { $ref: "#/components/schemas/TeamViewerRole" }
         createdAt: { type: string, format: date-time }
     TeamSummaryList:
@@ -1875,7 +1907,8 @@ components:
         title: { type: string }
         status: { $ref: "#/components/schemas/EventStatus" }
         arrivalAt: { type: string, format: date-time }
-        occupiedCount: { type: integer, description: The team's approved and checked-in registrations. }
+        occupiedCount:
+          { type: integer, description: The team's approved and checked-in registrations. }
         pendingCount: { type: integer, description: The team's pending registrations. }
     TeamEventList:
       type: object
@@ -1936,57 +1969,120 @@ components:
       type: object
       required: [createdRegistrations, skippedMembers]
       properties:
-        createdRegistrations: { type: array, items: { $ref: "#/components/schemas/TeamRegistration" } }
+        createdRegistrations:
+          { type: array, items: { $ref: "#/components/schemas/TeamRegistration" } }
         skippedMembers: { type: array, items: { $ref: "#/components/schemas/SkippedTeamMember" } }
-    WeatherCondition:
+
+    ImageUpload:
+      type: object
+      required: [image]
+      properties:
+        image:
+          description: A JPEG, PNG or WebP file of at most 8 MiB and 50 megapixels.
+          type: string
+          format: binary
+
+    IncidentSeverity: { type: string, enum: [low, medium, high] }
+    IncidentVisibility: { type: string, enum: [team, organizer] }
+    IncidentInput:
+      type: object
+      required: [occurredAt, severity, text]
+      properties:
+        occurredAt: { type: string, format: date-time }
+        severity: { $ref: "#/components/schemas/IncidentSeverity" }
+        text: { type: string, minLength: 1, maxLength: 4000 }
+        eventId:
+          description: Shares a team incident with the organizer. An organizer incident ignores it.
+          type: string
+          format: uuid
+    Incident:
+      type: object
+      required: [id, occurredAt, severity, text, visibility, isEditable, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        eventId: { type: string, format: uuid }
+        eventTitle: { type: string }
+        teamId: { type: string, format: uuid }
+        teamName: { type: string }
+        authorId: { type: string, format: uuid }
+        authorName: { type: string }
+        occurredAt: { type: string, format: date-time }
+        severity: { $ref: "#/components/schemas/IncidentSeverity" }
+        text: { type: string }
+        visibility: { $ref: "#/components/schemas/IncidentVisibility" }
+        isEditable: { type: boolean, description: Whether the caller may change or delete it. }
+        createdAt: { type: string, format: date-time }
+    IncidentList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: "#/components/schemas/Incident" } }
+        nextCursor: { type: string }
+
+    NotificationKind: { type: string, enum: [approval, team_request, new_event] }
+    NotificationType:
       type: string
-      enum: [clear, partly_cloudy, overcast, fog, drizzle, rain, snow, thunderstorm, unknown]
-    FireDangerBand: { type: string, enum: [low, moderate, high, very_high] }
-    FireDanger:
-      description: An estimate. It is omitted when one of its inputs is missing.
+      enum:
+        - registration_approved
+        - registration_rejected
+        - registration_reopened
+        - registration_promoted
+        - registered_by_team
+        - booking_code_reissued
+        - event_changed
+        - event_cancelled
+        - event_announcement
+        - event_published
+        - team_invitation
+        - join_requested
+        - join_approved
+        - join_declined
+        - captaincy_received
+    NotificationPayload:
       type: object
-      required: [score, band]
+      required: [type]
       properties:
-        score: { type: integer, minimum: 0, maximum: 100 }
-        band: { $ref: "#/components/schemas/FireDangerBand" }
-    WeatherPoint:
-      description: The weather at one time. A value that the source lacks is omitted.
+        type: { $ref: "#/components/schemas/NotificationType" }
+        eventId: { type: string, format: uuid }
+        registrationId:
+          description: The caller's registration for the event. Absent once the event has ended.
+          type: string
+          format: uuid
+        teamId: { type: string, format: uuid }
+    Notification:
       type: object
-      required: [time, condition, isNight]
+      required: [id, userId, kind, payload, title, body, createdAt]
       properties:
-        time: { type: string, format: date-time }
-        condition: { $ref: "#/components/schemas/WeatherCondition" }
-        isNight: { type: boolean }
-        temperatureC: { type: number, format: double }
-        humidityPercent: { type: number, format: double }
-        windKmh: { type: number, format: double }
-        rainProbabilityPercent: { type: number, format: double }
-    WeatherDay:
-      description: The weather of one Athens date. `fireDanger` is that of its worst remaining hour.
+        id: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        kind: { $ref: "#/components/schemas/NotificationKind" }
+        payload: { $ref: "#/components/schemas/NotificationPayload" }
+        title: { type: string }
+        body: { type: string }
+        createdAt: { type: string, format: date-time }
+        readAt: { type: string, format: date-time }
+    NotificationList:
       type: object
-      required: [date, condition]
+      required: [items]
       properties:
-        date: { type: string, format: date }
-        condition: { $ref: "#/components/schemas/WeatherCondition" }
-        minTemperatureC: { type: number, format: double }
-        maxTemperatureC: { type: number, format: double }
-        rainProbabilityPercent: { type: number, format: double }
-        fireDanger: { $ref: "#/components/schemas/FireDanger" }
-    FieldWeather:
+        items: { type: array, items: { $ref: "#/components/schemas/Notification" } }
+        nextCursor: { type: string }
+    RealtimeMessage:
+      description: |
+        Names the data to refetch. `subscription.started` is the first message and repeats whenever
+        messages may have been missed: refetch everything.
       type: object
-      required: [fetchedAt, current, hours, days]
+      required: [type]
       properties:
-        fetchedAt: { type: string, format: date-time }
-        current: { $ref: "#/components/schemas/WeatherPoint" }
-        recentRainMm: { type: number, format: double, description: The rain of the last 72 hours. }
-        fireDanger: { $ref: "#/components/schemas/FireDanger" }
-        hours:
-          description: From the current hour.
-          type: array
-          maxItems: 24
-          items: { $ref: "#/components/schemas/WeatherPoint" }
-        days:
-          description: From today.
-          type: array
-          maxItems: 10
-          items: { $ref: "#/components/schemas/WeatherDay" }
+        type:
+          type: string
+          enum:
+            - subscription.started
+            - registration.updated
+            - event.published
+            - event.updated
+            - event.cancelled
+            - team.updated
+            - notification.created
+        eventId: { type: string, format: uuid }
+        teamId: { type: string, format: uuid }

@@ -7,7 +7,6 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 )
 
-//go:generate sh join.sh
 //go:generate go tool oapi-codegen -config oapi-codegen.yaml openapi.yaml
 
 //go:embed openapi.yaml
