@@ -9,7 +9,7 @@ export interface PushGateway {
   onMessage: (listener: (message: RealtimeMessage) => void) => () => void;
 }
 
-export type NotificationChannel = NotificationKind | "reminder";
+type NotificationChannel = NotificationKind | "reminder";
 
 /** What a tap on a notification does. */
 export interface NotificationTarget {

@@ -1,5 +1,4 @@
-export type NumberError =
-  "empty" | "invalid" | "ambiguous" | "tooPrecise" | "notInteger" | "outOfRange";
+type NumberError = "empty" | "invalid" | "ambiguous" | "tooPrecise" | "notInteger" | "outOfRange";
 
 export type ParsedNumber = { value: number; error?: never } | { value?: never; error: NumberError };
 

@@ -14,6 +14,7 @@ import {
   StaleDataNotice,
   Text,
 } from "@/components";
+import { buildFieldLayout } from "@/models/fieldLayout";
 import { useSessionStore } from "@/stores/session";
 import { useFieldCaptions } from "@/views/discover/useFieldCaptions";
 import { WeatherPanel } from "@/views/weather/WeatherPanel";
@@ -21,6 +22,7 @@ import { CoordinatesRow } from "./CoordinatesRow";
 import { FieldLoader } from "./FieldLoader";
 import { FieldMapHeader } from "./FieldMapHeader";
 import { UpcomingEventsSection } from "./UpcomingEventsSection";
+import { formatArea } from "./fieldText";
 import { FieldLegend } from "./map/FieldLegend";
 
 const LONG_NAME_LENGTH = 36;
@@ -34,6 +36,11 @@ const FieldDetail = ({ field, query }: FieldDetailProps): ReactElement => {
   const { t } = useTranslation();
   const { appendDistance } = useFieldCaptions();
   const isOwner = useSessionStore((state) => state.user?.id === field.ownerId);
+  const layout = buildFieldLayout(field);
+  const facts = [
+    appendDistance(field.region, field),
+    field.boundary && formatArea(t, layout.boundary),
+  ];
 
   const refreshScreen = (): Promise<unknown> => {
     // Not awaited, so that a slow weather source does not prolong the spinner.

@@ -6,9 +6,21 @@ import ScanLine from "lucide-react-native/icons/scan-line";
 import { type ComponentProps, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useMyEvents } from "@/api/events";
-import type { EventGroup, EventSummary } from "@/api/schema";
-import { Badge, Chip, ChipRow, EmptyState, ListSkeleton, QueryList, Text } from "@/components";
+import type { EventGroup, EventSummary, Field } from "@/api/schema";
+import {
+  Badge,
+  Chip,
+  ChipRow,
+  EmptyState,
+  ListSkeleton,
+  QueryList,
+  type QueryState,
+  ErrorState,
+  ScreenScrollView,
+  Text,
+} from "@/components";
 import { formatEventLocation } from "@/models/event";
+import { DownloadedEventList } from "@/views/checkIn/DownloadedEventList";
 import { DayHeader } from "@/views/event/DayHeader";
 import { EventRow } from "@/views/event/EventRow";
 
@@ -51,38 +63,50 @@ const ManagedEventStatus = ({
 };
 
 interface ManagedEventListProps {
-  hasField: boolean;
+  fieldsQuery: QueryState<Field[]>;
   emptyAction: ComponentProps<typeof EmptyState>["action"];
 }
 
 export const ManagedEventList = ({
-  hasField,
+  fieldsQuery,
   emptyAction,
 }: ManagedEventListProps): ReactElement => {
   const { t } = useTranslation();
+  const hasField = Boolean(fieldsQuery.data?.length);
   const isStaff = Boolean(useMyEvents("staff").data?.length);
   const [selectedGroup, setSelectedGroup] = useState<EventGroup>();
   const group = selectedGroup ?? (isStaff && !hasField ? "staff" : "upcoming");
   const eventsQuery = useMyEvents(group);
   const groups: EventGroup[] = isStaff ? [...OWNER_GROUPS, "staff"] : OWNER_GROUPS;
 
+  if (!fieldsQuery.data) {
+    return (
+      <ScreenScrollView>
+        <DownloadedEventList />
+        {fieldsQuery.error ? <ErrorState query={fieldsQuery} /> : <ListSkeleton imageSize={68} />}
+      </ScreenScrollView>
+    );
+  }
   return (
     <QueryList
       query={eventsQuery}
       header={
-        (hasField || isStaff) && (
-          <ChipRow>
-            {groups.map((option) => (
-              <Chip
-                key={option}
-                role="radio"
-                title={t(`organize.groups.${option}`)}
-                isSelected={option === group}
-                onPress={() => setSelectedGroup(option)}
-              />
-            ))}
-          </ChipRow>
-        )
+        <>
+          {(hasField || isStaff) && (
+            <ChipRow>
+              {groups.map((option) => (
+                <Chip
+                  key={option}
+                  role="radio"
+                  title={t(`organize.groups.${option}`)}
+                  isSelected={option === group}
+                  onPress={() => setSelectedGroup(option)}
+                />
+              ))}
+            </ChipRow>
+          )}
+          {!eventsQuery.data && <DownloadedEventList />}
+        </>
       }
       getGroupKey={(event) => event.date}
       renderGroupHeader={(event) => <DayHeader date={event.date} />}

@@ -3,8 +3,8 @@ import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useMyFields } from "@/api/fields";
-import { Column, IconButton, QueryView, Screen, SegmentedControl, spacing } from "@/components";
-import { DownloadedEventList } from "@/views/checkIn/DownloadedEventList";
+import { Column, IconButton, Screen, SegmentedControl, spacing } from "@/components";
+import { ScanQueueStatus } from "@/views/checkIn/ScanQueueStatus";
 import { MyFieldsList } from "@/views/field/MyFieldsList";
 import { ManagedEventList } from "./ManagedEventList";
 
@@ -43,18 +43,12 @@ export const OrganizeScreen = (): ReactElement => {
             { value: "fields", title: t("organize.myFields") },
           ]}
         />
+        <ScanQueueStatus />
       </Column>
-      {fieldsQuery.isError && segment === "events" && (
-        <Column style={{ paddingHorizontal: spacing.lg, paddingTop: spacing.sm }}>
-          <DownloadedEventList />
-        </Column>
-      )}
       {segment === "fields" ? (
         <MyFieldsList />
       ) : (
-        <QueryView query={fieldsQuery}>
-          {() => <ManagedEventList hasField={hasField} emptyAction={action} />}
-        </QueryView>
+        <ManagedEventList fieldsQuery={fieldsQuery} emptyAction={action} />
       )}
     </Screen>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useCancelRegistration } from "@/api/registrations";
 import type { Event, Registration } from "@/api/schema";
+import { MutationSheet } from "@/components";
 
 interface CancelRegistrationSheetProps {
   event: Event;
