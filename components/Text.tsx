@@ -31,7 +31,7 @@ export const Text = ({
       style={[
         typography[variant],
         { color: colors[color ?? defaultColor], textAlign: align },
-        flex ? { flex: 1 } : { flexShrink: 1 },
+        flex ? { flex: 1, minWidth: 0 } : { flexShrink: 1 },
         weight && { fontFamily: fontFamilies[weight] },
         style,
       ]}

@@ -13,7 +13,7 @@ const openDiscover = async (page, permission = "granted") => {
   await openApp(page, await getDemoAccount("player"), "/", {
     "preview.permission.location": permission,
   });
-  await page.getByText("Warehouse CQB").waitFor();
+  await page.getByText(/^€/).first().waitFor();
 };
 
 const openDiscoverFromHome = async (page, homeLat, homeLng) => {
@@ -34,7 +34,7 @@ test("list and filters", async ({ page, t, captureScreen }) => {
 
   await pressButton(page, t("discover.anyField"));
   await captureScreen("discover-field");
-  await selectOption(page, "Lavrio Quarry");
+  await selectOption(page, "Chortiatis Ridge");
 
   await pressButton(page, t("discover.anyDate"));
   await captureScreen("discover-date");

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -9,7 +8,6 @@ import type { Event } from "@/api/schema";
 import {
   Column,
   FieldCoverImage,
-  Icon,
   IconButton,
   MIN_TOUCH_SIZE,
   Pressable,
@@ -60,12 +58,12 @@ export const EventCoverHeader = ({ event, action }: EventCoverHeaderProps): Reac
           {event.title}
         </Text>
         <Pressable onPress={() => router.push(`/fields/${event.fieldId}`)}>
-          <Row gap="xs" style={styles.fieldLink}>
-            <Text variant="caption" color="onCover">
-              {formatEventLocation(event)}
+          <Text variant="caption" color="onCover" style={styles.fieldLink}>
+            {formatEventLocation(event)}&nbsp;
+            <Text variant="label" color="onCover" aria-hidden>
+              ›
             </Text>
-            <Icon icon={ChevronRight} color="onCover" size={14} />
-          </Row>
+          </Text>
         </Pressable>
       </Column>
     </Column>
@@ -80,5 +78,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   text: { maxWidth: "66%" },
-  fieldLink: { minHeight: MIN_TOUCH_SIZE, paddingBottom: spacing.md },
+  fieldLink: { minHeight: MIN_TOUCH_SIZE, paddingTop: 6, paddingBottom: spacing.md },
 });

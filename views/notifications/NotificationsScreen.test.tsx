@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { Platform } from "react-native";
 import { FakeApi } from "@/test/fakeApi";
 import { createFakeServices } from "@/test/fakeServices";
 import { buildNotification } from "@/test/notificationBuilders";
@@ -61,5 +62,6 @@ test("a toggle that is changed offline says so and keeps its value", async () =>
   fireEvent(await screen.findByLabelText("New events"), "valueChange", false);
 
   expect(await screen.findByText("You are offline")).toBeOnTheScreen();
-  await waitFor(() => expect(screen.getByLabelText("New events")).toHaveProp("value", true));
+  const valueProperty = Platform.OS === "android" ? "on" : "value";
+  await waitFor(() => expect(screen.getByLabelText("New events")).toHaveProp(valueProperty, true));
 });

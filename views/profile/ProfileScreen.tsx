@@ -16,13 +16,13 @@ import {
   Card,
   Column,
   FieldCoverImage,
-  FixedColorScheme,
   IconButton,
   ListGroup,
   ListRow,
   Screen,
   ScreenScrollView,
   Text,
+  radii,
 } from "@/components";
 import { useSessionStore } from "@/stores/session";
 import { HomePositionSheet } from "@/views/discover/HomePositionSheet";
@@ -31,18 +31,20 @@ import { EditProfileSheet } from "./EditProfileSheet";
 import { SignOutSheet } from "./SignOutSheet";
 
 const ProfileCard = ({ user }: { user: User }): ReactElement => (
-  <FixedColorScheme value="dark">
-    <Card gap="md" style={{ overflow: "hidden" }}>
-      <FieldCoverImage layout="banner" />
+  <Card gap="md" style={{ overflow: "hidden" }}>
+    <FieldCoverImage layout="banner" />
+    <Card style={{ alignSelf: "flex-start", padding: 0, borderRadius: radii.pill }}>
       <Avatar name={user.displayName} imageUri={buildImageUri(user.avatarUrl)} size={64} />
-      <Column style={{ maxWidth: "72%" }}>
-        <Text variant="cardTitle">{user.displayName}</Text>
-        <Text variant="caption" color="text">
-          {user.email}
-        </Text>
-      </Column>
     </Card>
-  </FixedColorScheme>
+    <Column style={{ maxWidth: "72%" }}>
+      <Text variant="cardTitle" color="onCover">
+        {user.displayName}
+      </Text>
+      <Text variant="caption" color="onCover">
+        {user.email}
+      </Text>
+    </Column>
+  </Card>
 );
 
 export const ProfileScreen = (): ReactElement | null => {
