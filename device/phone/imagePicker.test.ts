@@ -1,9 +1,13 @@
 import { File } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
+import { Platform } from "react-native";
 import { imagePicker } from "./imagePicker";
 
-jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock("expo-image-picker", () => ({
+  launchImageLibraryAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: async () => ({ status: "denied" }),
+}));
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { PNG: "png" },
@@ -60,4 +64,8 @@ test("an upload is a multipart PUT that reports the sent fraction", async () => 
     expect.objectContaining({ httpMethod: "PUT", uploadType: 1, fieldName: "image" }),
   );
   expect(onProgress).toHaveBeenCalledWith(0.25);
+});
+
+test("a denied media library permission matters on iOS only", async () => {
+  expect(await imagePicker.requestPermission()).toBe(Platform.OS === "ios" ? "denied" : "granted");
 });

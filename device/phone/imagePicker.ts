@@ -1,6 +1,7 @@
 import { File, UploadType } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
+import { Platform } from "react-native";
 import { type ImagePickerService, getUploadSize } from "@/device/imagePicker";
 
 /** The server cannot decode HEIC, and PNG keeps the transparency of a logo. */
@@ -12,7 +13,9 @@ const convertToPng = async (uri: string): Promise<string> => {
 };
 
 export const imagePicker: ImagePickerService = {
-  requestPermission: async () => (await requestMediaLibraryPermissionsAsync()).status,
+  // Android's photo picker needs no permission, and app.config.ts blocks the storage ones.
+  requestPermission: async () =>
+    Platform.OS === "android" ? "granted" : (await requestMediaLibraryPermissionsAsync()).status,
   pickImage: async () => {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: "images",
