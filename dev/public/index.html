@@ -34,6 +34,10 @@
         background-color: #fff !important;
       }
       @media (min-width: 600px) {
+        /* react-native-safe-area-context reads its insets from the padding of this element. */
+        body > div[style*="safe-area-inset"] {
+          padding: 28px 0 16px !important;
+        }
         body {
           display: grid;
           place-items: center;
