@@ -15,12 +15,13 @@ import {
   brandPalette,
   spacing,
 } from "@/components";
+import { LANGUAGE_NAMES } from "@/i18n/languageNames";
 import { setLanguage, useLanguage } from "@/stores/preferences";
 
 export const BrandHeader = ({ onClose }: { onClose?: () => void }): ReactElement => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isGreek = useLanguage() === "el";
+  const otherLanguage = useLanguage() === "el" ? "en" : "el";
 
   return (
     <Column
@@ -37,8 +38,8 @@ export const BrandHeader = ({ onClose }: { onClose?: () => void }): ReactElement
         <TextButton
           icon={Languages}
           color="onCover"
-          title={isGreek ? "English" : "Ελληνικά"}
-          onPress={() => setLanguage(isGreek ? "en" : "el")}
+          title={LANGUAGE_NAMES[otherLanguage]}
+          onPress={() => setLanguage(otherLanguage)}
         />
       </Row>
       <Column gap="xs" style={styles.text}>

@@ -2,7 +2,6 @@ import { useMutation } from "@tanstack/react-query";
 import MailCheck from "lucide-react-native/icons/mail-check";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { OtpInput } from "react-native-otp-entry";
 import { useRequestCode } from "@/api/account";
 import {
   Button,
@@ -12,20 +11,16 @@ import {
   ScreenFooter,
   ScreenScrollView,
   TextButton,
-  radii,
   showErrorToast,
   showSuccessToast,
-  spacing,
-  typography,
-  useTheme,
 } from "@/components";
 import { hasErrorCode } from "@/models/errors";
 import { getErrorMessage } from "@/utils/errorMessage";
 import { useBackButton } from "@/utils/useBackButton";
 import { useNow } from "@/utils/useNow";
+import { CODE_LENGTH, CodeInput } from "./CodeInput";
 import { StepHeading } from "./StepHeading";
 
-const CODE_LENGTH = 6;
 const RESEND_DELAY_SECONDS = 30;
 
 const isCodeError = (error: unknown): boolean =>
@@ -48,7 +43,6 @@ export const CodeScreen = ({
   onBack,
 }: CodeScreenProps): ReactElement => {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const now = useNow(1000);
   const requestCode = useRequestCode();
   const submission = useMutation({
@@ -84,24 +78,12 @@ export const CodeScreen = ({
           title={t("signIn.codeTitle")}
           message={t("signIn.codeSent", { email })}
         />
-        <OtpInput
+        <CodeInput
           key={sentAt}
-          numberOfDigits={CODE_LENGTH}
-          focusColor={isCodeRefused ? colors.error : colors.accent}
-          onTextChange={setCode}
-          onFilled={submission.mutate}
-          textInputProps={{ "aria-label": t("signIn.code") }}
-          theme={{
-            containerStyle: { gap: spacing.sm },
-            pinCodeContainerStyle: {
-              flex: 1,
-              borderWidth: 2,
-              borderRadius: radii.input,
-              borderColor: isCodeRefused ? colors.error : colors.surface,
-              backgroundColor: colors.surface,
-            },
-            pinCodeTextStyle: { ...typography.cardTitle, color: colors.text },
-          }}
+          code={code}
+          hasError={isCodeRefused}
+          onChange={setCode}
+          onComplete={submission.mutate}
         />
         {isCodeRefused && <InputError message={getErrorMessage(submission.error)} />}
         <Row>

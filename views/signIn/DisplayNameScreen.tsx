@@ -3,15 +3,8 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSignOut, useUpdateUser } from "@/api/account";
-import {
-  Button,
-  FormTextField,
-  Screen,
-  ScreenFooter,
-  ScreenScrollView,
-  showFormError,
-} from "@/components";
-import { validateName } from "@/utils/validation";
+import { Button, Screen, ScreenFooter, ScreenScrollView, showFormError } from "@/components";
+import { DisplayNameField } from "./DisplayNameField";
 import { StepHeading } from "./StepHeading";
 
 export const DisplayNameScreen = (): ReactElement => {
@@ -32,15 +25,9 @@ export const DisplayNameScreen = (): ReactElement => {
           title={t("signIn.nameTitle")}
           message={t("signIn.nameHint")}
         />
-        <FormTextField
+        <DisplayNameField
           control={form.control}
-          name="displayName"
-          validate={validateName}
-          label={t("signIn.displayName")}
           autoFocus
-          autoComplete="name"
-          autoCapitalize="words"
-          enterKeyHint="done"
           onSubmitEditing={() => void submitForm()}
         />
       </ScreenScrollView>

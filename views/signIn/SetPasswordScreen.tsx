@@ -43,7 +43,7 @@ export const SetPasswordScreen = (): ReactElement => {
   const [isCodeSent, setIsCodeSent] = useState(false);
 
   const submitForm = form.handleSubmit(() =>
-    requestCode.mutate(email, { onSuccess: () => setIsCodeSent(true), onError: showErrorToast }),
+    requestCode.mutateAsync(email).then(() => setIsCodeSent(true), showErrorToast),
   );
 
   const savePassword = async (code: string): Promise<void> => {
@@ -87,7 +87,7 @@ export const SetPasswordScreen = (): ReactElement => {
           flex
           title={t("signIn.sendCode")}
           busyTitle={t("signIn.sendingCode")}
-          isBusy={requestCode.isPending}
+          isBusy={form.formState.isSubmitting}
           onPress={() => void submitForm()}
         />
       </ScreenFooter>

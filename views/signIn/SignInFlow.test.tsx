@@ -13,9 +13,9 @@ const submitEmail = () => {
   fireEvent.press(screen.getByText("Email me a code"));
 };
 
-const submitEmailAndCode = async () => {
+const submitEmailAndCode = async (code = "123456") => {
   submitEmail();
-  fireEvent.changeText(await screen.findByLabelText("Sign-in code"), "123456");
+  fireEvent.changeText(await screen.findByLabelText("Sign-in code"), code);
 };
 
 test("an unreachable server shows a toast and keeps the email", async () => {
@@ -34,6 +34,27 @@ test("an expired code shows the server's message", async () => {
   await submitEmailAndCode();
 
   expect(await screen.findByText("That code has expired.")).toBeOnTheScreen();
+});
+
+test("a pasted code is sent without its white space", async () => {
+  const api = createApi({ token: "new-token", user: buildUser({ displayName: "" }) });
+  await renderApp("/", { api, user: null });
+
+  await submitEmailAndCode(" 123 456\n");
+
+  await screen.findByText("What should we call you?");
+  expect(api.listRequests("POST /auth/code/verify")[0].body).toMatchObject({ code: "123456" });
+});
+
+test("a digit after a refused code starts a new code", async () => {
+  const api = createApi(buildErrorResponse(401, "wrong_code", "That code is wrong."));
+  await renderApp("/", { api, user: null });
+  await submitEmailAndCode();
+  await screen.findByText("That code is wrong.");
+
+  fireEvent.changeText(screen.getByLabelText("Sign-in code"), "1234569");
+
+  expect(screen.getByLabelText("Sign-in code")).toHaveDisplayValue("9");
 });
 
 test("a new code can be requested after 30 seconds", async () => {
