@@ -4,7 +4,7 @@ import { resetStores } from "@/stores";
 import { useLanguage } from "@/stores/preferences";
 import { useSessionStore, useTokenStore } from "@/stores/session";
 import { sendRequest } from "./client";
-import { queryClient } from "./queryClient";
+import { invalidateResources, queryClient } from "./queryClient";
 import type {
   CodeCredentials,
   PasswordCredentials,
@@ -84,7 +84,14 @@ export const useSignOut = (): UseMutationResult<unknown, Error, void> => {
 export const useUpdateUser = (): UseMutationResult<User, Error, UserUpdate> =>
   useMutation({
     mutationFn: (body) => sendRequest((client) => client.PATCH("/me", { body })),
-    onSuccess: storeUser,
+    // Each response replaces the stored user, so the requests run one at a time.
+    scope: { id: "user" },
+    onSuccess: (user, { displayName }) => {
+      storeUser(user);
+      if (displayName) {
+        void invalidateResources("registrations", "teams");
+      }
+    },
   });
 
 export const useSetPassword = (): UseMutationResult<unknown, Error, PasswordUpdate> =>

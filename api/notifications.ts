@@ -4,7 +4,6 @@ import {
   useInfiniteQuery,
   useMutation,
 } from "@tanstack/react-query";
-import { useLanguage } from "@/stores/preferences";
 import { sendRequest } from "./client";
 import { cursorPagination, flattenPages, invalidateResources } from "./queryClient";
 import type { Notification, NotificationList } from "./schema";
@@ -13,8 +12,7 @@ const PAGE_SIZE = 20;
 
 export const useNotifications = (): UseInfiniteQueryResult<Notification[]> =>
   useInfiniteQuery({
-    // The server renders the text in the language of the request.
-    queryKey: ["notifications", "list", useLanguage()],
+    queryKey: ["notifications", "list"],
     queryFn: ({ pageParam: cursor }) =>
       sendRequest((client) =>
         client.GET("/me/notifications", { params: { query: { cursor, limit: PAGE_SIZE } } }),

@@ -9,22 +9,11 @@ import {
 import { sendRequest } from "./client";
 import { cursorPagination, flattenPages, invalidateResources } from "./queryClient";
 import type {
-  EventSummary,
   TeamEvent,
   TeamRegistrationInput,
   TeamRegistrationResult,
   TeamRoster,
 } from "./schema";
-
-/** Lists the events in all of Greece that are open for registration, soonest first. */
-export const useOpenEvents = (): UseInfiniteQueryResult<EventSummary[]> =>
-  useInfiniteQuery({
-    queryKey: ["events", "open"],
-    queryFn: ({ pageParam: cursor }) =>
-      sendRequest((client) => client.GET("/events", { params: { query: { cursor, limit: 30 } } })),
-    ...cursorPagination,
-    select: flattenPages,
-  });
 
 /** Lists the events that the team registered for, latest first. */
 export const useTeamEvents = (teamId: string): UseInfiniteQueryResult<TeamEvent[]> =>

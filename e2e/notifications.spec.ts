@@ -38,6 +38,18 @@ test("a tap on an approval opens the ticket and marks the notification as read",
   await expect.poll(() => countUnread(player)).toBe(0);
 });
 
+test("a tap on a notification closes the open sheet", async ({ page }) => {
+  const { player, approveRegistration } = await createPendingRegistration();
+  await openAppWithPermission(page, player, "/");
+  await pressButton(page, "Any distance");
+  await page.getByRole("dialog").waitFor();
+
+  await approveRegistration();
+  await getSystemNotifications(page).click();
+
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
 test("the list updates live, and all of it can be marked as read", async ({ page }) => {
   const { player, approveRegistration, cancelEvent } = await createPendingRegistration();
   const unreadMarks = page.getByRole("img", { name: "Unread" });

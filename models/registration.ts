@@ -29,7 +29,7 @@ export type DisplayStatus = RegistrationStatus | "waitlisted";
 export const getDisplayStatus = ({ status, waitlistPosition }: Registration): DisplayStatus =>
   waitlistPosition ? "waitlisted" : status;
 
-const isActiveStatus = (status: RegistrationStatus): boolean =>
+export const isActiveStatus = (status: RegistrationStatus): boolean =>
   status !== "rejected" && status !== "cancelled";
 
 /** Returns whether players can register for `event`, and cancel, at `now`. */
@@ -68,6 +68,13 @@ export const getTicketValidity = (
   }
   return status === "pending" ? "pending" : "valid";
 };
+
+/** Returns the first valid ticket of `registrations`, which are stored soonest first. */
+export const findNextTicket = (
+  registrations: readonly PlayerRegistration[] | undefined,
+  now: number,
+): PlayerRegistration | undefined =>
+  registrations?.find((registration) => getTicketValidity(registration, now) === "valid");
 
 /** Returns what the organizer wrote when rejecting `registration` or cancelling its event. */
 export const getInvalidationReason = ({

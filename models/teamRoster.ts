@@ -1,4 +1,5 @@
 import type { TeamRosterMember } from "@/api/schema";
+import { isActiveStatus } from "./registration";
 
 /** Returns false for a member whom the server is known to skip. */
 export const canRegisterMember = ({
@@ -6,3 +7,9 @@ export const canRegisterMember = ({
   isRegisteredSeparately,
 }: TeamRosterMember): boolean =>
   !isRegisteredSeparately && (!registration || registration.status === "cancelled");
+
+export const isMemberRegistered = ({
+  registration,
+  isRegisteredSeparately,
+}: TeamRosterMember): boolean =>
+  registration ? isActiveStatus(registration.status) : isRegisteredSeparately;

@@ -6,7 +6,7 @@ export const discover: typeof english = {
   allOfGreece: "Όλη η Ελλάδα",
   withinRadius: {
     phone: "{{radiusKm}} χλμ. γύρω σου",
-    home: "{{radiusKm}} χλμ. από βάση",
+    home: "{{radiusKm}} χλμ. από τη βάση",
   },
   distance: "Απόσταση",
   anyDistance: "Απόσταση",
@@ -22,7 +22,7 @@ export const discover: typeof english = {
   allFields: "Όλα τα πεδία",
   searchFields: "Πεδίο ή περιοχή",
   noMatchingField: "Δεν ταιριάζει κανένα πεδίο με ανοιχτά παιχνίδια.",
-  moreFields: "Ακόμα {{fieldCount}}. Χρησιμοποίησε την αναζήτηση.",
+  moreFields: "Ακόμη {{fieldCount}}. Χρησιμοποίησε την αναζήτηση.",
   eventCount_one: "{{count}} παιχνίδι",
   eventCount_other: "{{count}} παιχνίδια",
   fieldCount: "{{total}} πεδία",
@@ -32,7 +32,6 @@ export const discover: typeof english = {
   nextGame_one: "Παίζεις αύριο",
   nextGame_other: "Παίζεις σε {{count}} ημέρες",
   arrival: "Προσέλευση {{time}} · {{fieldName}}",
-  showTicket: "Δείξε το εισιτήριο",
   emptyTitle: "Κανένα ανοιχτό παιχνίδι κοντά σου",
   empty: {
     message: "Τα παιχνίδια εμφανίζονται εδώ μόλις δημοσιευτούν. Έχεις δικό σου πεδίο;",
@@ -61,7 +60,7 @@ export const discover: typeof english = {
   },
   home: {
     title: "Η βάση σου",
-    set: "Η βάση μου",
+    set: "Ορισμός βάσης",
     notSet: "Δεν έχει οριστεί",
     hint: "Μαθαίνεις για νέα παιχνίδια έως 100 χλμ. από τη βάση σου, και από εκεί ψάχνουμε όταν η τοποθεσία είναι κλειστή. Στρογγυλεύεται στο 1 χλμ. περίπου και τη βλέπεις μόνο εσύ.",
     useLocation: "Εδώ που είμαι τώρα",

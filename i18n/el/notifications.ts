@@ -26,7 +26,7 @@ export const notifications: typeof english = {
   },
   permission: {
     undetermined: {
-      title: "Μάθε πότε πήρες θέση",
+      title: "Μη χάσεις κανένα παιχνίδι",
       message:
         "Θα σε ειδοποιούμε όταν εγκρίνεσαι ή αλλάζει ένα παιχνίδι, και θα σου το θυμίζουμε πριν ξεκινήσεις.",
     },

@@ -2,9 +2,7 @@ import type { profile as english } from "@/i18n/en/profile";
 
 export const profile: typeof english = {
   edit: "Επεξεργασία προφίλ",
-  noHomePosition: "Δεν έχει οριστεί",
   notificationSummary: "Ενεργές: {{enabledCount}} από 3",
-  languageName: "Ελληνικά",
   changePassword: "Αλλαγή ή επαναφορά",
   noPassword: "Συνδέεσαι με κωδικό μίας χρήσης",
   signOut: "Αποσύνδεση",
@@ -23,7 +21,7 @@ export const profile: typeof english = {
     },
     consequencesTitle: "Τι θα συμβεί",
     consequences: {
-      personalData: "Σβήνονται το όνομα, το email, η εικόνα και η τοποθεσία σου.",
+      personalData: "Σβήνονται το όνομα, το email, η εικόνα και η βάση σου.",
       registrations:
         "Ακυρώνονται οι συμμετοχές σου στα επόμενα παιχνίδια και αποχωρείς από τις ομάδες σου.",
       ownedData: "Τα πεδία, τα παιχνίδια και οι ομάδες σου αφαιρούνται από όλες τις λίστες.",

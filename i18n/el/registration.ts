@@ -16,7 +16,7 @@ export const registration: typeof english = {
   quote: "«{{text}}»",
   headings: {
     pending: "Περιμένεις τον διοργανωτή",
-    waitlisted: "Είσαι στη λίστα",
+    waitlisted: "Περιμένεις για θέση",
     approved: "Έχεις θέση",
     checked_in: "Είσαι μέσα",
     rejected: "Όχι αυτή τη φορά",
@@ -42,7 +42,7 @@ export const registration: typeof english = {
   },
   overlap: {
     title: "Συμπίπτει με άλλο παιχνίδι",
-    message: "Έχεις δηλώσει στο {{title}} ({{time}}).",
+    message: "Έχεις δηλώσει συμμετοχή στο «{{title}}» ({{time}}).",
     open: "Δες το",
   },
   cancellation: {
@@ -59,11 +59,11 @@ export const registration: typeof english = {
     search: "Όνομα, ομάδα ή κωδικός",
     filters: {
       all: "Όλες",
-      pending: "Σε αναμονή",
-      approved: "Εγκεκριμένες",
+      pending: "Αναμένουν",
+      approved: "Εγκρίθηκαν",
       checked_in: "Με check-in",
       rejected: "Απορρίφθηκαν",
-      cancelled: "Ακυρωμένες",
+      cancelled: "Ακυρώθηκαν",
     },
     selected_zero: "Διάλεξε παίκτες",
     selected_one: "{{count}} επιλεγμένος",

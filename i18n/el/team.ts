@@ -118,6 +118,8 @@ export const team: typeof english = {
   withdraw: {
     action: "Απόσυρση αιτήματος",
     busy: "Απόσυρση…",
+    title: "Απόσυρση του αιτήματος προς την ομάδα {{name}};",
+    message: "Μπορείς να στείλεις νέο αίτημα αργότερα.",
     success: "Το αίτημα αποσύρθηκε",
   },
   accept: {
@@ -130,7 +132,7 @@ export const team: typeof english = {
   decline: {
     action: "Απόρριψη",
     busy: "Απόρριψη…",
-    title: "Απόρριψη της πρόσκλησης από την ομάδα {{name}};",
+    title: "Απόρριψη της πρόσκλησης στην ομάδα {{name}};",
     message: "Αν η ομάδα σε έχει δηλώσει σε επόμενα παιχνίδια, οι συμμετοχές αυτές ακυρώνονται.",
     success: "Η πρόσκληση απορρίφθηκε",
   },
@@ -210,7 +212,7 @@ export const team: typeof english = {
     title_other: "Δηλώθηκαν {{count}} μέλη",
     emptyTitle: "Καμία νέα δήλωση",
     approved: "Εγκρίσεις",
-    pending: "Σε αναμονή",
+    pending: "Αναμένουν",
     skipped: "Παραλείψεις",
     inviteeHint:
       "Όσοι δεν έχουν λογαριασμό λαμβάνουν τον κωδικό κράτησης με email μόλις εγκριθούν.",

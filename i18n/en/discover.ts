@@ -30,7 +30,6 @@ export const discover = {
   nextGame_one: "Your next game · tomorrow",
   nextGame_other: "Your next game · in {{count}} days",
   arrival: "Arrive {{time}} · {{fieldName}}",
-  showTicket: "Show ticket",
   emptyTitle: "No open events near you",
   empty: {
     message: "Games appear here as soon as they are published. Do you run a field?",

@@ -24,7 +24,7 @@ export const notifications = {
   },
   permission: {
     undetermined: {
-      title: "Know when you're in",
+      title: "Don't miss a game",
       message: "Get an alert when you're approved or a game changes, and a reminder before you go.",
     },
     denied: {

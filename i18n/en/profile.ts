@@ -1,8 +1,6 @@
 export const profile = {
   edit: "Edit profile",
-  noHomePosition: "Not set",
   notificationSummary: "{{enabledCount}} of 3 on",
-  languageName: "English",
   changePassword: "Change or reset it",
   noPassword: "None: you sign in with emailed codes",
   signOut: "Sign out",

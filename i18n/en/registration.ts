@@ -25,7 +25,7 @@ export const registration = {
     pending: "In review",
     waitlisted: "Waitlist",
     approved: "Approved",
-    checked_in: "Checked in",
+    checked_in: "Check-in",
     rejected: "Rejected",
     cancelled: "Cancelled",
   },

@@ -22,7 +22,6 @@ export const signIn = {
   nameHint: "Organizers and teammates see this name, and it goes on your tickets.",
   displayName: "Display name",
   saveName: "Continue",
-  language: "Language",
   passwordTitle: "Set a password",
   passwordHint:
     "Choose a password, then confirm it with a code that we email you. Your other devices will be signed out.",

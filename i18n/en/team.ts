@@ -116,6 +116,8 @@ export const team = {
   withdraw: {
     action: "Withdraw request",
     busy: "Withdrawing…",
+    title: "Withdraw your request to {{name}}?",
+    message: "You can ask to join again later.",
     success: "Request withdrawn",
   },
   accept: {

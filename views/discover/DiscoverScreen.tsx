@@ -2,7 +2,7 @@ import List from "lucide-react-native/icons/list";
 import MapIcon from "lucide-react-native/icons/map";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen, SegmentedControl } from "@/components";
+import { Column, MIN_TOUCH_SIZE, Screen, SegmentedControl } from "@/components";
 import { NotificationBell } from "@/views/notifications/NotificationBell";
 import { DiscoverList } from "./DiscoverList";
 import { DiscoverMap } from "./DiscoverMap";
@@ -24,14 +24,17 @@ export const DiscoverScreen = (): ReactElement => {
       subtitle={<SearchAreaCaption search={search} />}
       actions={
         <>
-          <SegmentedControl
-            segments={[
-              { value: "list", title: t("discover.list"), icon: List },
-              { value: "map", title: t("discover.map"), icon: MapIcon },
-            ]}
-            value={viewMode}
-            onChange={setViewMode}
-          />
+          {/* Without a width, Yoga grows the segments over the title and the bell. */}
+          <Column style={{ width: 2 * MIN_TOUCH_SIZE }}>
+            <SegmentedControl
+              segments={[
+                { value: "list", title: t("discover.list"), icon: List },
+                { value: "map", title: t("discover.map"), icon: MapIcon },
+              ]}
+              value={viewMode}
+              onChange={setViewMode}
+            />
+          </Column>
           <NotificationBell />
         </>
       }

@@ -31,7 +31,7 @@ export const HomePositionSheet = ({ onClose }: { onClose: () => void }): ReactEl
   // The map has its own screen, because a drag inside a sheet moves the sheet.
   const openMap = (): void => {
     onClose();
-    router.push("/home-position");
+    router.navigate("/home-position");
   };
 
   return (

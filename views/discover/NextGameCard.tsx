@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useMyRegistrations } from "@/api/tickets";
 import { Icon, Pressable, Row, Text, radii, spacing } from "@/components";
-import { getTicketValidity } from "@/models/registration";
+import { findNextTicket } from "@/models/registration";
 import { formatTime, getDayOffset } from "@/utils/athensTime";
 import { useNow } from "@/utils/useNow";
 import { EventBanner } from "@/views/event/EventBanner";
@@ -13,9 +13,7 @@ import { EventBanner } from "@/views/event/EventBanner";
 export const NextGameCard = (): ReactElement | null => {
   const { t } = useTranslation();
   const now = useNow();
-  const registration = useMyRegistrations().data?.find(
-    (candidate) => getTicketValidity(candidate, now) === "valid",
-  );
+  const registration = findNextTicket(useMyRegistrations().data, now);
 
   if (!registration) {
     return null;
@@ -25,7 +23,7 @@ export const NextGameCard = (): ReactElement | null => {
 
   return (
     <Pressable
-      onPress={() => router.push(`/tickets/${registration.id}`)}
+      onPress={() => router.navigate(`/tickets/${registration.id}`)}
       style={{ overflow: "hidden", borderRadius: radii.group }}
     >
       <EventBanner
@@ -39,7 +37,7 @@ export const NextGameCard = (): ReactElement | null => {
         <Row gap="sm" style={{ marginTop: spacing.sm }}>
           <Icon icon={QrCode} color="onCover" size={16} />
           <Text variant="label" color="onCover">
-            {t("discover.showTicket")}
+            {t("tickets.show")}
           </Text>
         </Row>
       </EventBanner>

@@ -28,7 +28,7 @@ export const RadiusFilterSheet = ({
   const homePosition = useHomePosition();
   const locationRequest = useRequestLocation();
   const usesPhone = position?.source === "phone";
-  const homeRole = usesPhone ? t("discover.origin.fallback") : t("discover.origin.active");
+  const homeCaption = usesPhone ? t("discover.origin.fallback") : t("discover.origin.active");
 
   const selectRadius = (radiusKm: number | null): void => {
     setDiscoverFilters({ radiusKm, field: null });
@@ -69,7 +69,7 @@ export const RadiusFilterSheet = ({
         <ListRow
           icon={House}
           title={t("discover.home.title")}
-          subtitle={homePosition ? homeRole : t("discover.home.notSet")}
+          subtitle={homePosition ? homeCaption : t("discover.home.notSet")}
           onPress={onEditHome}
         />
       </ListGroup>

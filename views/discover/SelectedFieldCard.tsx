@@ -43,7 +43,7 @@ export const SelectedFieldCard = ({
   return (
     <ListGroup>
       <Row style={styles.header}>
-        <Pressable onPress={() => router.push(`/fields/${field.id}`)} style={styles.fieldLink}>
+        <Pressable onPress={() => router.navigate(`/fields/${field.id}`)} style={styles.fieldLink}>
           <Row gap="xs">
             <Text variant="rowTitle" numberOfLines={1}>
               {field.name}

@@ -57,7 +57,7 @@ export const EventCoverHeader = ({ event, action }: EventCoverHeaderProps): Reac
         >
           {event.title}
         </Text>
-        <Pressable onPress={() => router.push(`/fields/${event.fieldId}`)}>
+        <Pressable onPress={() => router.navigate(`/fields/${event.fieldId}`)}>
           <Text variant="caption" color="onCover" style={styles.fieldLink}>
             {formatEventLocation(event)}&nbsp;
             <Text variant="label" color="onCover" aria-hidden>

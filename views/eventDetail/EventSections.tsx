@@ -64,7 +64,7 @@ export const EventSections = ({ event }: { event: Event }): ReactElement => {
             <ListRow
               icon={ScanLine}
               title={t("organize.scanner")}
-              onPress={() => router.push(`/events/${event.id}/scanner`)}
+              onPress={() => router.navigate(`/events/${event.id}/scanner`)}
             />
           )}
         </ListGroup>

@@ -74,13 +74,10 @@ export const IncidentForm = ({ scope, incident }: IncidentFormProps): ReactEleme
   };
 
   const submitForm = form.handleSubmit((values) =>
-    saveIncident.mutate(buildIncidentInput(values), {
-      onSuccess: () => {
-        showSuccessToast(t("incident.saved"));
-        router.dismissTo(getIncidentListPath(scope));
-      },
-      onError: showErrorToast,
-    }),
+    saveIncident.mutateAsync(buildIncidentInput(values)).then(() => {
+      showSuccessToast(t("incident.saved"));
+      router.dismissTo(getIncidentListPath(scope));
+    }, showErrorToast),
   );
 
   return (
@@ -138,7 +135,7 @@ export const IncidentForm = ({ scope, incident }: IncidentFormProps): ReactEleme
           flex
           title={t("common.save")}
           busyTitle={t("common.saving")}
-          isBusy={saveIncident.isPending}
+          isBusy={form.formState.isSubmitting}
           onPress={() => void submitForm()}
         />
       </ScreenFooter>

@@ -18,6 +18,7 @@ const renderForm = async (pathSegment) => {
     .setResponse("GET /teams/{teamId}/events", { items: [pastEvent] })
     .setResponse("GET /teams/{teamId}/incidents", { items: [] })
     .setResponse("GET /incidents/{incidentId}", incident)
+    .setResponse("POST /teams/{teamId}/incidents", incident)
     .setResponse("PUT /incidents/{incidentId}", incident)
     .setResponse("DELETE /incidents/{incidentId}", {});
   await renderApp(`/teams/team-1/incidents/${pathSegment}`, { api });
@@ -52,8 +53,21 @@ test("unlinking sends no eventId and keeps the other values", async () => {
   });
 });
 
+test("a double tap on Save creates one incident", async () => {
+  const api = await renderForm("new");
+  fireEvent.changeText(screen.getByLabelText("Description"), "Lost radio");
+  const saveButton = screen.getByRole("button", { name: "Save" });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+
+  await screen.findByText("No incidents");
+  expect(api.listRequests("POST /teams/{teamId}/incidents")).toHaveLength(1);
+});
+
 test("a failed save keeps the description", async () => {
-  await renderForm("new");
+  const api = await renderForm("new");
+  api.setResponse("POST /teams/{teamId}/incidents", () => Promise.reject(new Error("timeout")));
   fireEvent.changeText(screen.getByLabelText("Description"), "Lost radio");
 
   fireEvent.press(screen.getByText("Save"));

@@ -21,7 +21,7 @@ const IncidentList = ({ scope, subtitle }: IncidentListProps): ReactElement => {
   const owner = "teamId" in scope ? "team" : "organizer";
   const reportAction = {
     title: t("incident.report"),
-    onPress: () => router.push(`${getIncidentListPath(scope)}/new`),
+    onPress: () => router.navigate(`${getIncidentListPath(scope)}/new`),
   };
 
   return (

@@ -43,7 +43,9 @@ export const IncidentRow = ({ incident, scope }: IncidentRowProps): ReactElement
       title={formatLongDate(incident.occurredAt)}
       subtitle={isInTeamList ? incident.eventTitle : undefined}
       onPress={
-        isEditable ? () => router.push(`${getIncidentListPath(scope)}/${incident.id}`) : undefined
+        isEditable
+          ? () => router.navigate(`${getIncidentListPath(scope)}/${incident.id}`)
+          : undefined
       }
     >
       <Column gap="sm" style={{ marginTop: spacing.xs }}>

@@ -16,7 +16,7 @@ export const NotificationBell = (): ReactElement => {
       <IconButton
         icon={Bell}
         label={t(hasUnread ? "notifications.titleWithUnread" : "notifications.title")}
-        onPress={() => router.push("/notifications")}
+        onPress={() => router.navigate("/notifications")}
       />
       {hasUnread && (
         <View

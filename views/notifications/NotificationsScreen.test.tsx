@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { Platform } from "react-native";
+import { setLanguage } from "@/stores/preferences";
 import { FakeApi } from "@/test/fakeApi";
 import { createFakeServices } from "@/test/fakeServices";
 import { buildNotification } from "@/test/notificationBuilders";
@@ -21,6 +22,27 @@ test("only an unread notification has the unread mark", async () => {
 
   expect(await screen.findAllByText("Event changed")).toHaveLength(2);
   expect(screen.getAllByLabelText("Unread")).toHaveLength(1);
+});
+
+test("a language change refetches the texts of the list", async () => {
+  const { api } = await renderList([buildNotification()]);
+  await screen.findByText("Event changed");
+  api.setResponse("GET /me/notifications", { items: [buildNotification({ title: "Αλλαγή" })] });
+
+  await act(async () => setLanguage("el"));
+
+  expect(await screen.findByText("Αλλαγή")).toBeOnTheScreen();
+});
+
+test("a language change while offline keeps the list", async () => {
+  await renderList([buildNotification()]);
+  await screen.findByText("Event changed");
+  onlineManager.setOnline(false);
+
+  await act(async () => setLanguage("el"));
+  await act(() => jest.advanceTimersByTimeAsync(10));
+
+  expect(screen.getByText("Event changed")).toBeOnTheScreen();
 });
 
 test("the system prompt appears only after the explanation is accepted", async () => {
@@ -64,4 +86,15 @@ test("a toggle that is changed offline says so and keeps its value", async () =>
   expect(await screen.findByText("You are offline")).toBeOnTheScreen();
   const valueProperty = Platform.OS === "android" ? "on" : "value";
   await waitFor(() => expect(screen.getByLabelText("New events")).toHaveProp(valueProperty, true));
+});
+
+test("a second toggle is sent only after the response to the first", async () => {
+  const api = new FakeApi().setResponse("PATCH /me", () => new Promise(() => undefined));
+  await renderApp("/settings", { api });
+
+  fireEvent(screen.getByLabelText("New events"), "valueChange", false);
+  fireEvent(screen.getByLabelText("Team requests"), "valueChange", false);
+  await act(() => jest.advanceTimersByTimeAsync(10));
+
+  expect(api.listRequests("PATCH /me")).toHaveLength(1);
 });

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import Bell from "lucide-react-native/icons/bell";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Settings from "lucide-react-native/icons/settings";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useMarkAllNotificationsRead, useNotifications } from "@/api/notifications";
 import { invalidateResources } from "@/api/queryClient";
@@ -17,6 +17,7 @@ import {
   showErrorToast,
 } from "@/components";
 import { useHasUnreadNotifications } from "@/stores/notifications";
+import { useLanguage } from "@/stores/preferences";
 import { getAthensDate } from "@/utils/athensTime";
 import { DayHeader } from "@/views/event/DayHeader";
 import { NotificationPermissionCard } from "./NotificationPermissionCard";
@@ -34,6 +35,11 @@ export const NotificationsScreen = (): ReactElement => {
   const hasUnread = useHasUnreadNotifications();
   const markAllRead = useMarkAllNotificationsRead();
   const openTarget = useOpenTarget();
+  const language = useLanguage();
+  const { refetch } = notificationsQuery;
+
+  // The server renders the text in the language of the request.
+  useEffect(() => void refetch(), [refetch, language]);
 
   return (
     <Screen
@@ -42,7 +48,7 @@ export const NotificationsScreen = (): ReactElement => {
         <IconButton
           icon={Settings}
           label={t("notifications.settings.title")}
-          onPress={() => router.push("/settings")}
+          onPress={() => router.navigate("/settings")}
         />
       }
     >

@@ -13,15 +13,12 @@ import {
   Text,
   showErrorToast,
 } from "@/components";
+import { LANGUAGE_NAMES } from "@/i18n/languageNames";
 import { setLanguage, useLanguage } from "@/stores/preferences";
 import { useSessionStore } from "@/stores/session";
 import { NotificationPermissionCard } from "./NotificationPermissionCard";
 
-// Each name is in its own language, so that it can be found from the other.
-const LANGUAGES = [
-  { locale: "en", name: "English" },
-  { locale: "el", name: "Ελληνικά" },
-] as const;
+const LOCALES = ["en", "el"] as const;
 
 interface NotificationToggleProps {
   kind: NotificationKind;
@@ -63,11 +60,11 @@ export const SettingsScreen = (): ReactElement => {
         <Section title={t("notifications.settings.language")}>
           <Column role="radiogroup">
             <ListGroup>
-              {LANGUAGES.map(({ locale, name }) => (
+              {LOCALES.map((locale) => (
                 <OptionRow
                   key={locale}
                   role="radio"
-                  title={name}
+                  title={LANGUAGE_NAMES[locale]}
                   isSelected={locale === language}
                   onPress={() => setLanguage(locale)}
                 />

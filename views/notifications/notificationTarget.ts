@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from "@gorhom/bottom-sheet";
 import { router } from "expo-router";
 import { useCallback } from "react";
 import { useMarkNotificationRead } from "@/api/notifications";
@@ -31,14 +32,17 @@ export const getNotificationTarget = ({ id, payload }: Notification): Notificati
 /** Offline, the returned function still opens the screen, and the notification stays unread. */
 export const useOpenTarget = (): ((target: NotificationTarget) => void) => {
   const { mutate: markRead } = useMarkNotificationRead();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
 
   return useCallback(
     ({ path, notificationId }) => {
+      // A sheet is drawn above every screen, so it would cover the target.
+      dismissSheets();
       router.navigate(path);
       if (notificationId) {
         markRead(notificationId);
       }
     },
-    [markRead],
+    [dismissSheets, markRead],
   );
 };

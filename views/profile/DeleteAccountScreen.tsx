@@ -45,7 +45,9 @@ const BlockerRow = ({
       edgeColor="warning"
       title={name}
       subtitle={t(`profile.deletion.blockers.${kind}`)}
-      onPress={() => router.push(kind === "event" ? `/events/${id}/manage` : `/teams/${id}/edit`)}
+      onPress={() =>
+        router.navigate(kind === "event" ? `/events/${id}/manage` : `/teams/${id}/edit`)
+      }
     />
   );
 };

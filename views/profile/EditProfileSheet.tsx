@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { useUpdateUser } from "@/api/account";
 import { buildImageUri, useSetAvatar } from "@/api/images";
 import type { User } from "@/api/schema";
-import { Button, FormTextField, ImageField, Sheet, showFormError } from "@/components";
+import { Button, ImageField, Sheet, showFormError } from "@/components";
 import { getErrorMessage } from "@/utils/errorMessage";
-import { validateName } from "@/utils/validation";
+import { DisplayNameField } from "@/views/signIn/DisplayNameField";
 
 interface EditProfileSheetProps {
   user: User;
@@ -36,16 +36,7 @@ export const EditProfileSheet = ({ user, onClose }: EditProfileSheetProps): Reac
         error={setAvatar.error ? getErrorMessage(setAvatar.error) : undefined}
         onChange={setAvatar.mutate}
       />
-      <FormTextField
-        control={form.control}
-        name="displayName"
-        validate={validateName}
-        label={t("signIn.displayName")}
-        autoComplete="name"
-        autoCapitalize="words"
-        enterKeyHint="done"
-        onSubmitEditing={() => void submitForm()}
-      />
+      <DisplayNameField control={form.control} onSubmitEditing={() => void submitForm()} />
       <Button
         title={t("common.save")}
         busyTitle={t("common.saving")}

@@ -1,7 +1,9 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { recordScan } from "@/stores/scanQueue";
+import { useTicketStore } from "@/stores/tickets";
 import { buildUser } from "@/test/builders";
 import { FakeApi } from "@/test/fakeApi";
+import { buildPlayerRegistration } from "@/test/registrationBuilders";
 import { renderApp } from "@/test/renderApp";
 
 test("a saved display name shows on the profile", async () => {
@@ -13,6 +15,25 @@ test("a saved display name shows on the profile", async () => {
   fireEvent.press(screen.getByText("Save"));
 
   expect(await screen.findByText("Νίκος")).toBeOnTheScreen();
+});
+
+test("a saved display name reaches the stored tickets", async () => {
+  const api = new FakeApi().setResponse("PATCH /me", ({ body }) => buildUser(body));
+  await renderApp("/profile", { api });
+  fireEvent.press(screen.getByLabelText("Edit profile"));
+  fireEvent.changeText(await screen.findByLabelText("Display name"), "Νίκος");
+  const renamedTicket = buildPlayerRegistration({ displayName: "Νίκος" });
+  api.setResponse("GET /me/registrations", { items: [renamedTicket] });
+
+  fireEvent.press(screen.getByText("Save"));
+
+  await waitFor(() => expect(useTicketStore.getState().registrations).toEqual([renamedTicket]));
+});
+
+test("the home position has two decimals", async () => {
+  await renderApp("/profile", { user: buildUser({ homeLat: 38, homeLng: 23.7 }) });
+
+  expect(screen.getByText("38.00, 23.70")).toBeOnTheScreen();
 });
 
 test("sign-out warns about an unsynced scan", async () => {

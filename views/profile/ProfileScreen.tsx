@@ -24,6 +24,8 @@ import {
   Text,
   radii,
 } from "@/components";
+import { LANGUAGE_NAMES } from "@/i18n/languageNames";
+import { useLanguage } from "@/stores/preferences";
 import { useSessionStore } from "@/stores/session";
 import { HomePositionSheet } from "@/views/discover/HomePositionSheet";
 import { useHomePosition } from "@/views/discover/useUserPosition";
@@ -51,6 +53,7 @@ export const ProfileScreen = (): ReactElement | null => {
   const { t } = useTranslation();
   const user = useSessionStore((state) => state.user);
   const homePosition = useHomePosition();
+  const language = useLanguage();
   const [openSheet, setOpenSheet] = useState<"edit" | "homePosition" | "signOut" | null>(null);
 
   const closeSheet = (): void => setOpenSheet(null);
@@ -78,8 +81,8 @@ export const ProfileScreen = (): ReactElement | null => {
             title={t("discover.home.title")}
             subtitle={
               homePosition
-                ? `${homePosition.lat}, ${homePosition.lng}`
-                : t("profile.noHomePosition")
+                ? `${homePosition.lat.toFixed(2)}, ${homePosition.lng.toFixed(2)}`
+                : t("discover.home.notSet")
             }
             onPress={() => setOpenSheet("homePosition")}
           />
@@ -87,19 +90,19 @@ export const ProfileScreen = (): ReactElement | null => {
             icon={Bell}
             title={t("notifications.title")}
             subtitle={t("profile.notificationSummary", { enabledCount })}
-            onPress={() => router.push("/settings")}
+            onPress={() => router.navigate("/settings")}
           />
           <ListRow
             icon={Languages}
             title={t("notifications.settings.language")}
-            subtitle={t("profile.languageName")}
-            onPress={() => router.push("/settings")}
+            subtitle={LANGUAGE_NAMES[language]}
+            onPress={() => router.navigate("/settings")}
           />
           <ListRow
             icon={KeyRound}
             title={t("signIn.password")}
             subtitle={t(user.hasPassword ? "profile.changePassword" : "profile.noPassword")}
-            onPress={() => router.push("/password")}
+            onPress={() => router.navigate("/password")}
           />
         </ListGroup>
         <ListGroup>
@@ -112,7 +115,7 @@ export const ProfileScreen = (): ReactElement | null => {
             icon={Trash}
             titleColor="error"
             title={t("profile.deletion.title")}
-            onPress={() => router.push("/delete-account")}
+            onPress={() => router.navigate("/delete-account")}
           />
         </ListGroup>
         <Text variant="caption" align="center">

@@ -21,7 +21,7 @@ export const AnnouncementsSection = ({ event }: { event: Event }): ReactElement 
         announcements.length > MAX_VISIBLE_COUNT && (
           <TextButton
             title={t("registration.announcements.seeAll", { total: announcements.length })}
-            onPress={() => router.push(`/events/${event.id}/announcements`)}
+            onPress={() => router.navigate(`/events/${event.id}/announcements`)}
           />
         )
       }

@@ -28,7 +28,7 @@ export const OverlapWarning = ({ event }: { event: Event }): ReactElement[] => {
           <TextButton
             color="warning"
             title={t("registration.overlap.open")}
-            onPress={() => router.push(`/events/${id}`)}
+            onPress={() => router.navigate(`/events/${id}`)}
           />
         }
       />

@@ -27,6 +27,7 @@ const StatusCard = ({ event, registration, now }: StatusCardProps): ReactElement
   const status = getDisplayStatus(registration);
   const isPublished = getEventStatus(event, now) === "published";
   const isOpen = isRegistrationOpen(event, now);
+  const canCancel = status === "approved" && isOpen;
   const hasNextAction = status === "cancelled" ? isOpen : isPublished;
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -38,6 +39,11 @@ const StatusCard = ({ event, registration, now }: StatusCardProps): ReactElement
         </Text>
         <RegistrationBadge {...registration} />
       </Row>
+      {registration.teamName && (
+        <Text variant="caption">
+          {t("team.register.withTeam", { name: registration.teamName })}
+        </Text>
+      )}
       {isPublished && <StatusTracker registration={registration} />}
       {registration.rejectionReason && (
         <Text selectable>{t("registration.quote", { text: registration.rejectionReason })}</Text>
@@ -54,7 +60,7 @@ const StatusCard = ({ event, registration, now }: StatusCardProps): ReactElement
           onPress={() => setOpenSheet("history")}
         />
         {/* While the registration is pending, this action is in the footer. */}
-        {status === "approved" && isOpen && (
+        {canCancel && (
           <TextButton
             color="error"
             title={t("registration.cancel")}
@@ -67,7 +73,7 @@ const StatusCard = ({ event, registration, now }: StatusCardProps): ReactElement
           <StatusHistory registration={registration} />
         </Sheet>
       )}
-      {openSheet === "cancel" && (
+      {openSheet === "cancel" && canCancel && (
         <CancelRegistrationSheet event={event} registration={registration} onClose={closeSheet} />
       )}
     </Card>

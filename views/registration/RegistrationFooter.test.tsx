@@ -1,9 +1,11 @@
 import { onlineManager } from "@tanstack/react-query";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { invalidateResources } from "@/api/queryClient";
 import { buildEvent, buildRegistration } from "@/test/builders";
 import { FakeApi, buildErrorResponse } from "@/test/fakeApi";
 import { APPROVED, buildPlayerRegistration } from "@/test/registrationBuilders";
 import { renderApp } from "@/test/renderApp";
+import { CancelRegistrationSheet } from "./CancelRegistrationSheet";
 
 const renderEvent = async (event, { registrations = [], now = undefined } = {}) => {
   const api = new FakeApi()
@@ -48,6 +50,16 @@ test("an overlapping registration is named before registering", async () => {
   expect(screen.getByText(/Night Raid \(17 Jan, 08:30–15:00\)/)).toBeOnTheScreen();
 });
 
+test("going back from an overlapping event returns to the first one", async () => {
+  const other = buildPlayerRegistration({ eventId: "event-2" });
+  await renderEvent(buildEvent(), { registrations: [other] });
+  fireEvent.press(screen.getByText("View"));
+
+  await act(async () => fireEvent.press(screen.getByLabelText("Back")));
+
+  expect(screen).toHavePathname("/events/event-1");
+});
+
 test("cancelling is not offered from the game start", async () => {
   const { event } = buildPlayerRegistration();
 
@@ -55,4 +67,24 @@ test("cancelling is not offered from the game start", async () => {
 
   expect(screen.getByText(/Registration closed/)).toBeOnTheScreen();
   expect(screen.queryByText("Cancel registration")).toBeNull();
+});
+
+test("the cancellation sheet closes when the event is cancelled", async () => {
+  const { event } = buildPlayerRegistration(APPROVED);
+  const api = await renderEvent(event);
+  fireEvent.press(screen.getByText("Cancel registration"));
+  await screen.findByText("Cancel your registration?");
+  api.setResponse("GET /events/{eventId}", { ...event, status: "cancelled" });
+
+  await act(() => invalidateResources("events"));
+
+  await waitFor(() => expect(screen.UNSAFE_queryByType(CancelRegistrationSheet)).toBeNull());
+});
+
+test("a team registration names its team", async () => {
+  const { event } = buildPlayerRegistration({ teamName: "Attica Wolves" });
+
+  await renderEvent(event);
+
+  expect(screen.getByText("With Attica Wolves")).toBeOnTheScreen();
 });

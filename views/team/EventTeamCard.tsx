@@ -25,7 +25,7 @@ const RosterCard = ({
   const isOpen = isRegistrationOpen(event, useNow());
   const { team, members } = roster;
   const canRegisterMore = isOpen && members.some(canRegisterMember);
-  const openRoster = (): void => router.push(`/teams/${team.id}/register/${event.id}`);
+  const openRoster = (): void => router.navigate(`/teams/${team.id}/register/${event.id}`);
 
   if (members.every((member) => !member.registration)) {
     // Until the captain is registered, the RegisterButton offers the team.

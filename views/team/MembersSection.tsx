@@ -34,7 +34,7 @@ export const MembersSection = ({ team }: { team: Team }): ReactElement => {
           <ListRow
             leading={<IconCircle icon={UsersRound} />}
             title={t(isCaptain ? "team.members.withRequests" : "team.members.seeAll")}
-            onPress={() => router.push(`/teams/${team.id}/members`)}
+            onPress={() => router.navigate(`/teams/${team.id}/members`)}
           />
         )}
         {hiddenCount > 0 && (

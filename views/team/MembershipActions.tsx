@@ -41,37 +41,21 @@ const JoinButton = ({ team }: MembershipProps): ReactElement => {
   );
 };
 
-const WithdrawButton = ({ team }: MembershipProps): ReactElement => {
-  const { t } = useTranslation();
-  const leaveTeam = useLeaveTeam(team.id);
-
-  const showResult = (): void => showSuccessToast(t("team.withdraw.success"));
-
-  return (
-    <Button
-      flex
-      variant="secondary"
-      title={t("team.withdraw.action")}
-      busyTitle={t("team.withdraw.busy")}
-      isBusy={leaveTeam.isPending}
-      onPress={() => void leaveTeam.mutateAsync().then(showResult, showErrorToast)}
-    />
-  );
-};
+type LeaveAction = "decline" | "withdraw" | "leave";
 
 interface LeaveSheetProps extends MembershipProps {
+  action: LeaveAction;
   onClose: () => void;
 }
 
-const LeaveSheet = ({ team, onClose }: LeaveSheetProps): ReactElement => {
+const LeaveSheet = ({ team, action, onClose }: LeaveSheetProps): ReactElement => {
   const { t } = useTranslation();
   const leaveTeam = useLeaveTeam(team.id);
-  const action = team.viewerRole === "invitee" ? "decline" : "leave";
 
   return (
     <MutationSheet
       mutation={leaveTeam}
-      icon={action === "decline" ? MailX : LogOut}
+      icon={action === "leave" ? LogOut : MailX}
       title={t(`team.${action}.title`, { name: team.name })}
       message={t(`team.${action}.message`)}
       confirmTitle={t(`team.${action}.action`)}
@@ -82,27 +66,40 @@ const LeaveSheet = ({ team, onClose }: LeaveSheetProps): ReactElement => {
   );
 };
 
-/** The Decline and Accept buttons, as children of a Row. */
-export const InvitationButtons = ({
-  team,
-  declineVariant,
-}: MembershipProps & { declineVariant: "secondary" | "raised" }): ReactElement => {
+interface LeaveButtonProps extends MembershipProps {
+  action: LeaveAction;
+  variant: "secondary" | "raised";
+}
+
+const LeaveButton = ({ team, action, variant }: LeaveButtonProps): ReactElement => {
   const { t } = useTranslation();
-  const [isDeclining, setIsDeclining] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <>
       <Button
         flex
-        variant={declineVariant}
-        title={t("team.decline.action")}
-        onPress={() => setIsDeclining(true)}
+        variant={variant}
+        title={t(`team.${action}.action`)}
+        onPress={() => setIsConfirming(true)}
       />
-      <JoinButton team={team} />
-      {isDeclining && <LeaveSheet team={team} onClose={() => setIsDeclining(false)} />}
+      {isConfirming && (
+        <LeaveSheet team={team} action={action} onClose={() => setIsConfirming(false)} />
+      )}
     </>
   );
 };
+
+/** The Decline and Accept buttons, as children of a Row. */
+export const InvitationButtons = ({
+  team,
+  declineVariant,
+}: MembershipProps & { declineVariant: LeaveButtonProps["variant"] }): ReactElement => (
+  <>
+    <LeaveButton team={team} action="decline" variant={declineVariant} />
+    <JoinButton team={team} />
+  </>
+);
 
 export const LeaveTeamRow = ({ team }: MembershipProps): ReactElement => {
   const { t } = useTranslation();
@@ -118,7 +115,7 @@ export const LeaveTeamRow = ({ team }: MembershipProps): ReactElement => {
           onPress={() => setIsLeaving(true)}
         />
       </ListGroup>
-      {isLeaving && <LeaveSheet team={team} onClose={() => setIsLeaving(false)} />}
+      {isLeaving && <LeaveSheet team={team} action="leave" onClose={() => setIsLeaving(false)} />}
     </>
   );
 };
@@ -128,7 +125,9 @@ export const MembershipFooter = ({ team }: MembershipProps): ReactElement | null
   team.viewerRole === "captain" || team.viewerRole === "member" ? null : (
     <ScreenFooter>
       {team.viewerRole === "none" && <JoinButton team={team} />}
-      {team.viewerRole === "requester" && <WithdrawButton team={team} />}
+      {team.viewerRole === "requester" && (
+        <LeaveButton team={team} action="withdraw" variant="secondary" />
+      )}
       {team.viewerRole === "invitee" && (
         <InvitationButtons team={team} declineVariant="secondary" />
       )}

@@ -5,14 +5,14 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Event, TeamRoster } from "@/api/schema";
 import { Button, IconCircle, ListGroup, OptionRow, Sheet } from "@/components";
-import { canRegisterMember } from "@/models/teamRoster";
+import { isMemberRegistered } from "@/models/teamRoster";
 import { useFormatter } from "@/utils/formatter";
 import { TeamLogo } from "./TeamLogo";
 
 /** Returns "5 members · 1 already registered". */
 export const describeRoster = ({ members }: TeamRoster, t: TFunction): string => {
   const memberCount = t("team.memberCount", { count: members.length });
-  const registeredCount = members.filter((member) => !canRegisterMember(member)).length;
+  const registeredCount = members.filter(isMemberRegistered).length;
   return registeredCount > 0
     ? `${memberCount} · ${t("team.register.registeredCount", { count: registeredCount })}`
     : memberCount;
@@ -42,7 +42,7 @@ export const RegisterSheet = ({
   const handleConfirm = (): void => {
     onClose();
     if (teamId) {
-      router.push(`/teams/${teamId}/register/${event.id}`);
+      router.navigate(`/teams/${teamId}/register/${event.id}`);
     } else {
       onRegisterSelf();
     }

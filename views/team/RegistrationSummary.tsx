@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import Mail from "lucide-react-native/icons/mail";
 import TicketCheck from "lucide-react-native/icons/ticket-check";
 import type { ReactElement } from "react";
@@ -50,12 +49,14 @@ interface RegistrationSummaryProps {
   /** The members of the request. */
   members: TeamMember[];
   result: TeamRegistrationResult;
+  onDone: () => void;
 }
 
 export const RegistrationSummary = ({
   event,
   members,
   result: { createdRegistrations, skippedMembers },
+  onDone,
 }: RegistrationSummaryProps): ReactElement => {
   const { t } = useTranslation();
   const createdCount = createdRegistrations.length;
@@ -102,11 +103,7 @@ export const RegistrationSummary = ({
         )}
       </ScreenScrollView>
       <ScreenFooter>
-        <Button
-          flex
-          title={t("common.done")}
-          onPress={() => router.dismissTo(`/events/${event.id}`)}
-        />
+        <Button flex title={t("common.done")} onPress={onDone} />
       </ScreenFooter>
     </>
   );

@@ -61,14 +61,14 @@ const CaptainSections = ({ team }: { team: Team }): ReactElement => {
           flex
           icon={TicketPlus}
           title={t("team.register.title")}
-          onPress={() => router.push(`/teams/${team.id}/register`)}
+          onPress={() => router.navigate(`/teams/${team.id}/register`)}
         />
         <Button
           flex
           variant="secondary"
           icon={Lock}
           title={t("incident.team.title")}
-          onPress={() => router.push(`/teams/${team.id}/incidents`)}
+          onPress={() => router.navigate(`/teams/${team.id}/incidents`)}
         />
       </Row>
       <JoinRequestsSection requests={team.joinRequests.slice(0, MEMBER_PREVIEW_COUNT)} />
@@ -118,7 +118,7 @@ export const TeamDetailScreen = ({ teamId }: { teamId: string }): ReactElement =
           <IconButton
             icon={Pencil}
             label={t("team.form.editTitle")}
-            onPress={() => router.push(`/teams/${teamId}/edit`)}
+            onPress={() => router.navigate(`/teams/${teamId}/edit`)}
           />
         )
       }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { buildEvent, buildRegistration } from "@/test/builders";
 import { FakeApi } from "@/test/fakeApi";
 import { renderApp } from "@/test/renderApp";
@@ -83,4 +83,37 @@ test("a captain who is already registered can still register the team", async ()
   fireEvent.press(await screen.findByText("Register Attica Wolves"));
 
   expect(await screen.findByText("Register 1 member")).toBeOnTheScreen();
+});
+
+test("a rejected member does not count as already registered", async () => {
+  const members = [
+    buildMember("Nikos"),
+    buildMember("Eleni", { registration: { status: "approved" } }),
+    buildMember("Petros", { registration: { status: "rejected" } }),
+  ];
+  await renderApp("/events/event-1", { api: buildApi(buildEvent(), buildRosters(members)) });
+
+  fireEvent.press(await screen.findByText("Register"));
+
+  expect(await screen.findByText("3 members · 1 already registered")).toBeOnTheScreen();
+});
+
+test("the event picker omits an event that has started", async () => {
+  const event = buildEvent();
+  const api = new FakeApi().setResponse("GET /events", { items: [event] });
+
+  await renderApp("/teams/team-1/register", { api, now: event.startAt });
+
+  expect(await screen.findByText("No open games")).toBeOnTheScreen();
+});
+
+test("a registration that began in the event picker ends on Team Detail", async () => {
+  const api = buildApi().setResponse("GET /events", { items: [buildEvent()] });
+  await renderApp("/teams/team-1/register", { api });
+  fireEvent.press(await screen.findByText("Operation Pine Ridge"));
+  fireEvent.press(await screen.findByText("Register 2 members"));
+
+  fireEvent.press(await screen.findByText("Done"));
+
+  await waitFor(() => expect(screen).toHavePathname("/teams/team-1"));
 });

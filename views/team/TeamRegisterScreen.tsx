@@ -1,4 +1,5 @@
 import * as Haptics from "expo-haptics";
+import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useEvent } from "@/api/events";
@@ -11,9 +12,15 @@ import { RosterSelection } from "./RosterSelection";
 interface TeamRegisterScreenProps {
   teamId: string;
   eventId: string;
+  /** The screen that Done returns to. Defaults to Event Detail. */
+  origin?: "team";
 }
 
-export const TeamRegisterScreen = ({ teamId, eventId }: TeamRegisterScreenProps): ReactElement => {
+export const TeamRegisterScreen = ({
+  teamId,
+  eventId,
+  origin,
+}: TeamRegisterScreenProps): ReactElement => {
   const { t } = useTranslation();
   const eventQuery = useEvent(eventId);
   const rostersQuery = useTeamRosters(eventId);
@@ -38,7 +45,14 @@ export const TeamRegisterScreen = ({ teamId, eventId }: TeamRegisterScreenProps)
   const renderStep = (event: Event): ReactElement => {
     if (registerTeam.data) {
       return (
-        <RegistrationSummary event={event} members={submittedMembers} result={registerTeam.data} />
+        <RegistrationSummary
+          event={event}
+          members={submittedMembers}
+          result={registerTeam.data}
+          onDone={() =>
+            router.dismissTo(origin === "team" ? `/teams/${teamId}` : `/events/${eventId}`)
+          }
+        />
       );
     }
     if (!roster && rostersQuery.isSuccess && !rostersQuery.isFetching) {

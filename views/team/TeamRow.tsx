@@ -36,7 +36,7 @@ export const TeamRow = ({ team }: { team: TeamSummary }): ReactElement => {
       subtitle={
         team.viewerRole === "captain" ? memberCount : `${memberCount} · ${team.captainName}`
       }
-      onPress={() => router.push(`/teams/${team.id}`)}
+      onPress={() => router.navigate(`/teams/${team.id}`)}
     >
       {team.viewerRole !== "none" && (
         <Row wrap gap="xs" style={{ marginTop: spacing.xs }}>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { FakeApi, buildErrorResponse } from "@/test/fakeApi";
 import { renderApp } from "@/test/renderApp";
 import { buildTeam } from "@/test/teamBuilders";
@@ -109,4 +109,27 @@ describe("Add by email", () => {
       await screen.findByText("This isn't an email address: petros@example..com"),
     ).toBeOnTheScreen();
   });
+});
+
+test("withdrawing a join request needs a confirmation", async () => {
+  const team = buildTeam({ viewerRole: "requester" });
+  const api = new FakeApi().setResponse("GET /teams/{teamId}", team);
+  await renderApp("/teams/team-1", { api });
+
+  fireEvent.press(await screen.findByText("Withdraw request"));
+
+  await screen.findByText("Withdraw your request to Attica Wolves?");
+  expect(api.listRequests("POST /teams/{teamId}/leave")).toEqual([]);
+});
+
+test("a double tap on a team opens one screen", async () => {
+  const api = new FakeApi().setResponse("GET /me/teams", { items: [buildTeam()] });
+  await renderApp("/teams", { api });
+  const row = await screen.findByText("Attica Wolves");
+
+  fireEvent.press(row);
+  fireEvent.press(row);
+  fireEvent.press(await screen.findByLabelText("Back"));
+
+  await waitFor(() => expect(screen).toHavePathname("/teams"));
 });

@@ -15,12 +15,12 @@ import {
 import { useDebouncedValue } from "@/utils/useDebouncedValue";
 import { TEAM_ROW_LOGO_SIZE, TeamRow } from "./TeamRow";
 
-const SEARCH_DELAY_MS = 250;
+const SEARCH_DEBOUNCE_MS = 250;
 
 export const TeamSearchScreen = (): ReactElement => {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const teamsQuery = useTeamSearch(search);
 
   return (

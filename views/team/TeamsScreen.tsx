@@ -31,8 +31,8 @@ const getGroup = ({ viewerRole }: TeamSummary): (typeof GROUPS)[number] =>
 const sortByGroup = (teams: TeamSummary[]): TeamSummary[] =>
   GROUPS.flatMap((group) => teams.filter((team) => getGroup(team) === group));
 
-const openNewTeam = (): void => router.push("/teams/new");
-const openSearch = (): void => router.push("/teams/search");
+const openNewTeam = (): void => router.navigate("/teams/new");
+const openSearch = (): void => router.navigate("/teams/search");
 
 const renderTeam = (team: TeamSummary): ReactElement => (
   <>

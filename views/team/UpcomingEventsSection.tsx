@@ -23,7 +23,7 @@ export const UpcomingEventsSection = ({ teamId }: { teamId: string }): ReactElem
             key={id}
             title={title}
             subtitle={formatLongDate(arrivalAt)}
-            onPress={() => router.push(`/events/${id}`)}
+            onPress={() => router.navigate(`/events/${id}`)}
           >
             <Row wrap gap="xs" style={{ marginTop: spacing.xs }}>
               {occupiedCount > 0 && (

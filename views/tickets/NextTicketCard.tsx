@@ -27,7 +27,7 @@ export const NextTicketCard = ({ registration, now }: NextTicketCardProps): Reac
 
   return (
     <ListGroupItem isFirst isLast>
-      <Pressable onPress={() => router.push(`/events/${event.id}`)}>
+      <Pressable onPress={() => router.navigate(`/events/${event.id}`)}>
         <EventBanner event={event} overline={overline} />
       </Pressable>
       <Row

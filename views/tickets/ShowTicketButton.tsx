@@ -17,7 +17,7 @@ export const ShowTicketButton = ({ registrationId, flex }: ShowTicketButtonProps
       flex={flex}
       icon={QrCode}
       title={t("tickets.show")}
-      onPress={() => router.push(`/tickets/${registrationId}`)}
+      onPress={() => router.navigate(`/tickets/${registrationId}`)}
     />
   );
 };

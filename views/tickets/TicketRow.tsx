@@ -45,7 +45,9 @@ export const TicketRow = ({ registration, now }: TicketRowProps): ReactElement =
       }
       trailing={null}
       onPress={() =>
-        router.push(validity === "valid" ? `/tickets/${registration.id}` : `/events/${event.id}`)
+        router.navigate(
+          validity === "valid" ? `/tickets/${registration.id}` : `/events/${event.id}`,
+        )
       }
     >
       <Row wrap justify="space-between" style={styles.status}>

@@ -7,6 +7,7 @@ import { queryClient } from "@/api/queryClient";
 import { resetStores } from "@/stores";
 import { useTicketStore } from "@/stores/tickets";
 import { FakeApi, buildErrorResponse } from "@/test/fakeApi";
+import { createFakeServices } from "@/test/fakeServices";
 import { APPROVED, buildPlayerRegistration } from "@/test/registrationBuilders";
 import { renderApp } from "@/test/renderApp";
 
@@ -115,4 +116,14 @@ test("pressing the booking code copies it", async () => {
 
   await screen.findByText("Copied");
   expect(setStringAsync).toHaveBeenCalledWith("K7MXP4TR9H");
+});
+
+test("a player with a ticket is offered the notification permission for its reminders", async () => {
+  const api = new FakeApi().setResponse("GET /me/registrations", { items: [ticket] });
+  const services = createFakeServices();
+  services.notifications.getPermission.mockResolvedValue("undetermined");
+
+  await renderApp("/tickets", { api, services });
+
+  expect(await screen.findByText("Turn on alerts")).toBeOnTheScreen();
 });

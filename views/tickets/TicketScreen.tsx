@@ -63,7 +63,7 @@ const Ticket = ({ registration, query }: TicketProps): ReactElement => {
           <ListRow
             icon={ScrollText}
             title={t("tickets.scheduleAndRules")}
-            onPress={() => router.push(`/events/${registration.eventId}`)}
+            onPress={() => router.navigate(`/events/${registration.eventId}`)}
           />
         </ListGroup>
       </ScreenScrollView>

@@ -5,8 +5,9 @@ import { useTranslation } from "react-i18next";
 import type { PlayerRegistration } from "@/api/schema";
 import { useMyRegistrations } from "@/api/tickets";
 import { EmptyState, QueryList, Text, spacing } from "@/components";
-import { type TicketValidity, getTicketValidity } from "@/models/registration";
+import { type TicketValidity, findNextTicket, getTicketValidity } from "@/models/registration";
 import { useNow } from "@/utils/useNow";
+import { NotificationPermissionCard } from "@/views/notifications/NotificationPermissionCard";
 import { NextTicketCard } from "./NextTicketCard";
 import { TicketRow } from "./TicketRow";
 
@@ -29,7 +30,7 @@ export const UpcomingTicketList = (): ReactElement => {
 
   const getGroup = (registration: PlayerRegistration): Group =>
     groupsByValidity[getTicketValidity(registration, now)];
-  const nextTicket = query.data?.find((registration) => getGroup(registration) === "going");
+  const nextTicket = findNextTicket(query.data, now);
   const otherRegistrations = query.data
     ?.filter((registration) => registration !== nextTicket)
     .sort((first, second) => GROUPS.indexOf(getGroup(first)) - GROUPS.indexOf(getGroup(second)));
@@ -45,6 +46,7 @@ export const UpcomingTicketList = (): ReactElement => {
         </Text>
       )}
       renderItem={(registration) => <TicketRow registration={registration} now={now} />}
+      footer={nextTicket && <NotificationPermissionCard />}
       emptyState={
         nextTicket ? null : (
           <EmptyState

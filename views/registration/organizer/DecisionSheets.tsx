@@ -64,7 +64,7 @@ export const DecisionSheets = ({
   const closeSheet = (): void => flow.setOpenSheet(null);
   const openEventEditor = (): void => {
     closeSheet();
-    router.push(`/events/${eventId}/edit`);
+    router.navigate(`/events/${eventId}/edit`);
   };
 
   switch (openSheet?.name) {

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { buildApiUrl } from "@/api/client";
+import { buildImageUri } from "@/api/images";
 import type { OrganizerRegistration, Registration } from "@/api/schema";
 import { Avatar, Column, Text } from "@/components";
 
@@ -25,7 +25,7 @@ export const PlayerSummary = ({
 
   return (
     <>
-      <Avatar name={name} imageUri={avatarUrl && buildApiUrl(avatarUrl)} />
+      <Avatar name={name} imageUri={buildImageUri(avatarUrl)} />
       <Column flex>
         <Text variant="rowTitle" numberOfLines={maxNameLines}>
           {name}

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Column, Row, TextButton } from "@/components";
+import { Column, MIN_TOUCH_SIZE, Row, TextButton } from "@/components";
 
 interface SelectionHeaderProps {
   selectTitle: string;
@@ -24,7 +24,7 @@ export const SelectionHeader = ({
   const { t } = useTranslation();
 
   return (
-    <Row gap="md" style={{ minHeight: 44 }}>
+    <Row gap="md" style={{ minHeight: MIN_TOUCH_SIZE }}>
       <Column flex>{children}</Column>
       {hasSelection ? (
         <TextButton title={t("common.clear")} onPress={onClear} />

@@ -3,6 +3,10 @@ import type { ReactElement } from "react";
 import { TeamRegisterScreen } from "@/views/team/TeamRegisterScreen";
 
 export default function TeamRegisterRoute(): ReactElement {
-  const { teamId, eventId } = useLocalSearchParams<{ teamId: string; eventId: string }>();
-  return <TeamRegisterScreen teamId={teamId} eventId={eventId} />;
+  const { teamId, eventId, origin } = useLocalSearchParams<{
+    teamId: string;
+    eventId: string;
+    origin?: "team";
+  }>();
+  return <TeamRegisterScreen teamId={teamId} eventId={eventId} origin={origin} />;
 }
