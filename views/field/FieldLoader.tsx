@@ -13,20 +13,28 @@ import { hasErrorCode } from "@/models/errors";
 
 interface FieldLoaderProps {
   fieldId: string;
+  /** Hides a cached copy until its refetch has succeeded or failed. */
+  waitsForRefetch?: boolean;
   children: (field: Field, query: QueryState<Field>) => ReactElement;
 }
 
 /** Shows a skeleton or the error until the field is loaded. A cached copy of a deleted one is hidden. */
-export const FieldLoader = ({ fieldId, children }: FieldLoaderProps): ReactElement => {
+export const FieldLoader = ({
+  fieldId,
+  waitsForRefetch,
+  children,
+}: FieldLoaderProps): ReactElement => {
   const query = useField(fieldId);
 
-  if (query.data && !hasErrorCode(query.error, "not_found")) {
+  const isWaiting = waitsForRefetch && !query.isFetchedAfterMount;
+
+  if (query.data && !isWaiting && !hasErrorCode(query.error, "not_found")) {
     return children(query.data, query);
   }
   return (
     <Screen>
       <ScreenScrollView>
-        {query.error ? (
+        {query.error && !isWaiting ? (
           <ErrorState query={query} />
         ) : (
           <>

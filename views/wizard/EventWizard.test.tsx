@@ -1,9 +1,12 @@
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { createEventForm } from "@/models/eventForm";
 import { setLanguage } from "@/stores/preferences";
+import { setWizardDraft } from "@/stores/wizardDraft";
 import { buildEvent, buildField } from "@/test/builders";
 import { FakeApi, buildErrorResponse } from "@/test/fakeApi";
 import { renderApp } from "@/test/renderApp";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/utils/useDoubleTapGuard";
 
 const buildOwnEvent = (overrides = {}) => buildEvent({ viewerRole: "organizer", ...overrides });
 
@@ -30,9 +33,15 @@ const createApi = ({ event = buildOwnEvent(), bookings = [], fields = [buildFiel
 
 const flushRequests = () => act(() => jest.advanceTimersByTimeAsync(50));
 
-const pressText = async (text) => {
+const pressTextImmediately = async (text) => {
   fireEvent.press(await screen.findByText(text));
   await flushRequests();
+};
+
+const pressText = async (text) => {
+  await screen.findByText(text);
+  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
+  await pressTextImmediately(text);
 };
 
 const typeText = async (label, text) => {
@@ -87,7 +96,7 @@ describe("a new event", () => {
   test("is not published by a double tap on Next", async () => {
     const api = await openRulesStep();
 
-    await pressText("Publish");
+    await pressTextImmediately("Publish");
 
     expect(api.listRequests("POST /events")).toEqual([]);
   });
@@ -187,6 +196,45 @@ describe("a duplicate", () => {
 
     expect(api.listRequests("POST /events/{eventId}/publish")).toHaveLength(2);
     expect(api.listRequests("POST /events")).toHaveLength(1);
+  });
+
+  test("is not published by a double tap on the button that opens it", async () => {
+    const { api } = await openDuplicate(createApi());
+
+    await pressTextImmediately("Publish");
+
+    expect(api.listRequests("POST /events")).toEqual([]);
+  });
+
+  test("is not saved by a double tap on Edit details", async () => {
+    const { api } = await openDuplicate(createApi());
+
+    await pressText("Edit details");
+    await pressTextImmediately("Save draft");
+
+    expect(api.listRequests("POST /events")).toEqual([]);
+  });
+
+  test("with a restored invalid fee opens on step 1", async () => {
+    const values = { ...createEventForm(buildOwnEvent()), fee: "1.500" };
+    setWizardDraft("duplicate:event-1", { values });
+
+    await openDuplicate(createApi());
+
+    expect(await screen.findByLabelText("Fee (€)")).toHaveDisplayValue("1.500");
+  });
+
+  test("is not called a draft when the response to publishing is lost", async () => {
+    await openDuplicate(
+      createApi().setResponse("POST /events/{eventId}/publish", () =>
+        Promise.reject(new Error("timeout")),
+      ),
+    );
+
+    await pressText("Publish");
+
+    await screen.findByText("Can't reach Enedra");
+    expect(screen.queryByText(/Not published yet/)).toBeNull();
   });
 
   test("asks for a part when its own has been deleted", async () => {

@@ -34,13 +34,16 @@ interface EventWizardProps extends WizardOptions {
 export const EventWizard = ({ title, sourceEvent, ...options }: EventWizardProps): ReactElement => {
   const { t } = useTranslation();
   const wizard = useEventWizard(options);
-  const [step, setStep] = useState<WizardStep>(sourceEvent ? "duplicate" : "details");
+  // Restored input may be invalid, and only the "details" step validates its text inputs.
+  const [step, setStep] = useState<WizardStep>(
+    sourceEvent && !wizard.isRestored ? "duplicate" : "details",
+  );
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const [sheetConflicts, setSheetConflicts] = useState<FieldPartBooking[] | null>(null);
   const submission = useWizardSubmission(wizard, setSheetConflicts);
 
   const isStoredAsDraft =
-    submission.hasPublishFailed && wizard.eventId !== undefined && !wizard.hasChanges;
+    submission.isPublishRefused && wizard.eventId !== undefined && !wizard.hasChanges;
 
   const openPreviousStep = step === "rules" ? (): void => setStep("details") : undefined;
   const openNextStep = wizard.form.handleSubmit(() => {

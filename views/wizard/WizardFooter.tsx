@@ -1,11 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, ScreenFooter } from "@/components";
-import { useDebouncedValue } from "@/utils/useDebouncedValue";
+import { useDoubleTapGuard } from "@/utils/useDoubleTapGuard";
 import type { WizardState } from "./useEventWizard";
 import type { SubmitAction, WizardSubmission } from "./useWizardSubmission";
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export type WizardStep = "duplicate" | "details" | "rules";
 
@@ -23,10 +21,11 @@ export const WizardFooter = ({
   onNext,
 }: WizardFooterProps): ReactElement => {
   const { t } = useTranslation();
-  // Publish appears where Next was, so a double tap on Next would publish unseen rules.
-  const isNewStep = useDebouncedValue(step, DOUBLE_TAP_INTERVAL_MS) !== step;
-  const canSaveDraft = validSchedule !== null;
-  const canContinue = canSaveDraft && !isInPast && !isNewStep;
+  // Publish appears where Next or Duplicate was, and Save draft where Edit details was.
+  const isNewStep = useDoubleTapGuard(step);
+
+  const canSaveDraft = validSchedule !== null && !isNewStep;
+  const canContinue = canSaveDraft && !isInPast;
 
   const renderSubmitButton = (
     action: SubmitAction,

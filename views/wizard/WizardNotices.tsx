@@ -9,7 +9,7 @@ import type { WizardState } from "./useEventWizard";
 interface WizardNoticesProps {
   wizard: WizardState;
   canStartOver: boolean;
-  /** Whether a failed publish has left the current values on the server as a draft. */
+  /** Whether a refused publish has left the current values on the server as a draft. */
   isStoredAsDraft: boolean;
 }
 

@@ -12,7 +12,7 @@ export type SubmitAction = "saveDraft" | "saveChanges" | "publish";
 
 export interface WizardSubmission {
   pendingAction: SubmitAction | null;
-  hasPublishFailed: boolean;
+  isPublishRefused: boolean;
   submitForm: (action: SubmitAction) => Promise<void>;
 }
 
@@ -24,7 +24,7 @@ export const useWizardSubmission = (
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<SubmitAction | null>(null);
-  const [hasPublishFailed, setHasPublishFailed] = useState(false);
+  const [isPublishRefused, setIsPublishRefused] = useState(false);
 
   const reportError = (error: unknown): void => {
     const body = error instanceof ApiError ? error.body : undefined;
@@ -48,7 +48,8 @@ export const useWizardSubmission = (
         router.dismissTo(`/events/${event.id}/manage`);
       }
     } catch (error) {
-      setHasPublishFailed(action === "publish");
+      // After a NetworkError, the server may have published the event.
+      setIsPublishRefused(action === "publish" && error instanceof ApiError);
       reportError(error);
     }
   };
@@ -59,5 +60,5 @@ export const useWizardSubmission = (
     setPendingAction(null);
   };
 
-  return { pendingAction, hasPublishFailed, submitForm };
+  return { pendingAction, isPublishRefused, submitForm };
 };

@@ -10,8 +10,9 @@ export const EditFieldScreen = ({ fieldId }: { fieldId: string }): ReactElement 
   const { t } = useTranslation();
   const userId = useSessionStore((state) => state.user?.id);
 
+  // A form filled from a cached field would undo the changes made on another phone.
   return (
-    <FieldLoader fieldId={fieldId}>
+    <FieldLoader fieldId={fieldId} waitsForRefetch>
       {(field) =>
         field.ownerId === userId ? (
           <FieldEditor field={field} />

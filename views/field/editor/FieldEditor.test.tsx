@@ -1,15 +1,19 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { queryClient } from "@/api/queryClient";
 import { convertToPolygon } from "@/models/polygon";
 import { buildField } from "@/test/builders";
 import { FakeApi } from "@/test/fakeApi";
 import { createFakeServices } from "@/test/fakeServices";
 import { renderApp } from "@/test/renderApp";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/utils/useDoubleTapGuard";
 
 const southWest = { lat: 38.15, lng: 23.72 };
 const southEast = { lat: 38.15, lng: 23.73 };
 const northEast = { lat: 38.16, lng: 23.73 };
 const northWest = { lat: 38.16, lng: 23.72 };
 const triangle = convertToPolygon([southWest, southEast, northEast]);
+
+const advancePastDoubleTap = () => act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
 
 const openEditor = async (overrides = {}, services = createFakeServices()) => {
   const field = buildField({ ownerId: "user-1", ...overrides });
@@ -28,6 +32,7 @@ const tapMap = (...positions) =>
   positions.forEach((position) => fireEvent.press(screen.getByTestId("map"), position));
 
 const submitForm = async (api) => {
+  await advancePastDoubleTap();
   await pressButton("Save field");
   return api.listRequests("PUT /fields/{fieldId}")[0]?.body;
 };
@@ -40,6 +45,27 @@ test("a failed save keeps the input", async () => {
 
   expect(await screen.findByText("Can't reach Enedra")).toBeOnTheScreen();
   expect(screen.getByLabelText("Field name")).toHaveDisplayValue("Parnitha Ridge");
+});
+
+test("the form starts from the server's field and not from a cached one", async () => {
+  queryClient.setQueryData(["fields", "field-1"], buildField({ ownerId: "user-1" }), {
+    updatedAt: 1,
+  });
+
+  await openEditor({ name: "Parnitha Ridge" });
+
+  expect(screen.getByLabelText("Field name")).toHaveDisplayValue("Parnitha Ridge");
+});
+
+test("a double tap on Done in the map editor does not save the field", async () => {
+  const api = await openEditor();
+  await pressButton("Draw the boundary");
+  await advancePastDoubleTap();
+
+  await pressButton("Done");
+  await pressButton("Save field");
+
+  expect(api.listRequests("PUT /fields/{fieldId}")).toEqual([]);
 });
 
 test("an unchanged form closes without a question", async () => {

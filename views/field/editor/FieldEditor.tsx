@@ -21,6 +21,7 @@ import {
   showSuccessToast,
 } from "@/components";
 import { parseCoordinates } from "@/utils/coordinates";
+import { useDoubleTapGuard } from "@/utils/useDoubleTapGuard";
 import { validateName } from "@/utils/validation";
 import { formatOutlineSummary } from "@/views/field/fieldText";
 import { FieldMapPreview } from "@/views/field/map/FieldMapPreview";
@@ -41,6 +42,8 @@ export const FieldEditor = ({ field }: { field?: Field }): ReactElement => {
     name: ["coordinates", "boundary", "parts", "hotspots"],
   });
   const [mapTarget, setMapTarget] = useState<MapEditTarget | null>(null);
+  // Save field appears where the Done button of the map editor was.
+  const isNewView = useDoubleTapGuard(mapTarget ? "map" : "form");
   const layout = { position: parseCoordinates(coordinates).position, boundary, parts, hotspots };
 
   const openMapEditor = (target: MapEditTarget): void => {
@@ -128,6 +131,7 @@ export const FieldEditor = ({ field }: { field?: Field }): ReactElement => {
               title={t("field.editor.save")}
               busyTitle={t("common.saving")}
               isBusy={saveField.isPending}
+              disabled={isNewView}
               onPress={() => void submitForm()}
             />
           </ScreenFooter>
