@@ -11,9 +11,8 @@ import {
   FormTextField,
   ListGroup,
   ListRow,
-  showErrorToast,
+  MutationSheet,
   showFormError,
-  showSuccessToast,
 } from "@/components";
 import { createLengthValidator } from "@/utils/validation";
 
@@ -36,15 +35,6 @@ export const EventRemovalActions = ({ event }: { event: Event }): ReactElement =
       onError: (error) => showFormError(form, error),
     }),
   );
-
-  const handleDelete = (): void =>
-    deleteEvent.mutate(undefined, {
-      onSuccess: () => {
-        showSuccessToast(t("organize.deleted"));
-        router.dismissTo("/organize");
-      },
-      onError: showErrorToast,
-    });
 
   return (
     <>
@@ -91,14 +81,15 @@ export const EventRemovalActions = ({ event }: { event: Event }): ReactElement =
         </ConfirmSheet>
       )}
       {openSheet === "delete" && (
-        <ConfirmSheet
+        <MutationSheet
           icon={Trash}
           title={t("organize.deleteTitle")}
           message={t("organize.deleteMessage")}
           confirmTitle={t("organize.deleteEvent")}
           busyTitle={t("common.deleting")}
-          isBusy={deleteEvent.isPending}
-          onConfirm={handleDelete}
+          mutation={deleteEvent}
+          successMessage={t("organize.deleted")}
+          onSuccess={() => router.dismissTo("/organize")}
           onClose={closeSheet}
         />
       )}

@@ -8,6 +8,7 @@ import { useEvent } from "@/api/events";
 import type { Event } from "@/api/schema";
 import {
   Button,
+  NotFoundState,
   Pressable,
   QueryView,
   Screen,
@@ -16,11 +17,26 @@ import {
   StaleDataNotice,
   radii,
 } from "@/components";
+import { hasErrorCode } from "@/models/errors";
+import { downloadedEventStore } from "@/stores/attendeeLists";
 import { useFormatter } from "@/utils/formatter";
 import { EventBanner } from "@/views/event/EventBanner";
 import { EventStatusNotice } from "@/views/event/EventStatusNotice";
 import { EventRemovalActions } from "./EventRemovalActions";
 import { EventQuickActions, EventToolList } from "./EventTools";
+
+const ScannerButton = ({ eventId }: { eventId: string }): ReactElement => {
+  const { t } = useTranslation();
+
+  return (
+    <Button
+      flex
+      icon={ScanLine}
+      title={t("organize.scanner")}
+      onPress={() => router.push(`/events/${eventId}/scanner`)}
+    />
+  );
+};
 
 const PrimaryAction = ({ event }: { event: Event }): ReactElement => {
   const { t } = useTranslation();
@@ -36,14 +52,7 @@ const PrimaryAction = ({ event }: { event: Event }): ReactElement => {
     );
   }
   if (event.status === "published") {
-    return (
-      <Button
-        flex
-        icon={ScanLine}
-        title={t("organize.scanner")}
-        onPress={() => router.push(`/events/${event.id}/scanner`)}
-      />
-    );
+    return <ScannerButton eventId={event.id} />;
   }
   return (
     <Button
@@ -59,6 +68,19 @@ export const ManageEventScreen = ({ eventId }: { eventId: string }): ReactElemen
   const { t } = useTranslation();
   const { formatLongDate, formatTimeRange } = useFormatter();
   const eventQuery = useEvent(eventId);
+  const canScanOffline = downloadedEventStore.useStore(
+    ({ records }) => records.get(eventId)?.status === "published",
+  );
+
+  const isDeleted = hasErrorCode(eventQuery.error, "not_found");
+
+  if (isDeleted || (eventQuery.data && eventQuery.data.viewerRole !== "organizer")) {
+    return (
+      <Screen title={t("organize.manageEvent")}>
+        <NotFoundState />
+      </Screen>
+    );
+  }
 
   return (
     <Screen title={t("organize.manageEvent")}>
@@ -87,6 +109,11 @@ export const ManageEventScreen = ({ eventId }: { eventId: string }): ReactElemen
           </>
         )}
       </QueryView>
+      {!eventQuery.data && canScanOffline && (
+        <ScreenFooter>
+          <ScannerButton eventId={eventId} />
+        </ScreenFooter>
+      )}
     </Screen>
   );
 };

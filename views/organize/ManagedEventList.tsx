@@ -24,7 +24,7 @@ import { DownloadedEventList } from "@/views/checkIn/DownloadedEventList";
 import { DayHeader } from "@/views/event/DayHeader";
 import { EventRow } from "@/views/event/EventRow";
 
-const OWNER_GROUPS: EventGroup[] = ["upcoming", "draft", "past"];
+const EVENT_GROUPS: EventGroup[] = ["upcoming", "draft", "past", "staff"];
 
 const ManagedEventStatus = ({
   event,
@@ -75,9 +75,9 @@ export const ManagedEventList = ({
   const hasField = Boolean(fieldsQuery.data?.length);
   const isStaff = Boolean(useMyEvents("staff").data?.length);
   const [selectedGroup, setSelectedGroup] = useState<EventGroup>();
-  const group = selectedGroup ?? (isStaff && !hasField ? "staff" : "upcoming");
+  const groups = EVENT_GROUPS.filter((option) => (option === "staff" ? isStaff : hasField));
+  const group = groups.find((option) => option === selectedGroup) ?? groups[0] ?? "upcoming";
   const eventsQuery = useMyEvents(group);
-  const groups: EventGroup[] = isStaff ? [...OWNER_GROUPS, "staff"] : OWNER_GROUPS;
 
   if (!fieldsQuery.data) {
     return (
@@ -92,7 +92,7 @@ export const ManagedEventList = ({
       query={eventsQuery}
       header={
         <>
-          {(hasField || isStaff) && (
+          {groups.length > 0 && (
             <ChipRow>
               {groups.map((option) => (
                 <Chip
