@@ -5,6 +5,7 @@ import {
   openScanner,
   scanTicket,
   submitReading,
+  typeVelocity,
 } from "./support/checkIn";
 import { API_URL } from "./support/environment";
 import { expect, openApp, pressButton, pressSheetButton, test } from "./support/fixtures";
@@ -51,14 +52,14 @@ test("two offline phones that scan one ticket end with one check-in and both rea
   const staffMember = await createAccount("Maria Dimou");
   await sendRequest(organizer, `POST /events/${event.id}/staff`, { email: staffMember.user.email });
   const staffPage = await browser.newPage();
-  for (const [phone, account, fps] of [
+  for (const [devicePage, account, fps] of [
     [staffPage, staffMember, "340"],
     [page, organizer, "365"],
   ]) {
-    await openScanner(phone, account, event);
-    await phone.context().setOffline(true);
-    await scanTicket(phone, tickets[0]);
-    await submitReading(phone, fps);
+    await openScanner(devicePage, account, event);
+    await devicePage.context().setOffline(true);
+    await scanTicket(devicePage, tickets[0]);
+    await submitReading(devicePage, fps);
   }
 
   await staffPage.context().setOffline(false);
@@ -88,4 +89,18 @@ test("the scanner refuses a ticket whose code was reissued", async ({ page }) =>
   await scanTicket(page, tickets[0]);
 
   await expect(page.getByText("The list has a different code for Nikos Pappas")).toBeVisible();
+});
+
+test("the chrono form's button fits above the number pad of a small phone", async ({ page }) => {
+  const { organizer, event } = await createEventWithTickets();
+  // 640 points, less the status bar and a number pad of 270.
+  await page.setViewportSize({ width: 360, height: 346 });
+  await openApp(page, organizer, `/events/${event.id}/check-ins`);
+
+  await pressButton(page, /Nikos Pappas/);
+  await typeVelocity(page, "420");
+
+  await expect(page.getByRole("button", { name: "Check in and flag" })).toBeInViewport({
+    ratio: 1,
+  });
 });

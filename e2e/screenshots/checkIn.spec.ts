@@ -81,7 +81,7 @@ test("scanner results", async ({ page, context, t, captureScreen }) => {
   await captureScreen("scanner-already-checked-in");
   await pressSheetButton(page, t("checkIn.addRetest"));
   await typeVelocity(page, "120");
-  await pressSheetButton(page, "m/s");
+  await pressSheetButton(page, t("checkIn.chrono.switchUnit", { unit: "FPS", otherUnit: "m/s" }));
   await page.getByRole("radio", { name: t("checkIn.chrono.otherWeight") }).click();
   await page.keyboard.type("0,32");
   await captureScreen("scanner-retest");

@@ -1,4 +1,3 @@
-import * as Clipboard from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Share from "lucide-react-native/icons/share";
@@ -6,18 +5,10 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useReissueBookingCode } from "@/api/attendeeLists";
 import type { Attendee, AttendeeListEvent } from "@/api/schema";
-import {
-  Button,
-  Card,
-  ConfirmSheet,
-  Row,
-  Sheet,
-  Text,
-  showErrorToast,
-  showSuccessToast,
-} from "@/components";
+import { Button, Card, MutationSheet, Row, Sheet, Text, showErrorToast } from "@/components";
 import { useDeviceServices } from "@/device/services";
 import { formatBookingCode } from "@/models/bookingCode";
+import { copyText } from "@/utils/copyText";
 import { useFormatter } from "@/utils/formatter";
 import { getAttendeeName } from "./checkInText";
 
@@ -35,16 +26,10 @@ export const BookingCodeSheet = ({
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   const { shareText } = useDeviceServices();
-  const reissueCode = useReissueBookingCode(event.id);
+  const reissueCode = useReissueBookingCode(event.id, attendee.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const name = getAttendeeName(t, attendee);
   const code = formatBookingCode(attendee.bookingCode);
-
-  const copyCode = (): void => {
-    Clipboard.setStringAsync(attendee.bookingCode)
-      .then(() => showSuccessToast(t("common.copied")))
-      .catch(showErrorToast);
-  };
 
   const shareCode = (): void => {
     const date = formatDateTime(event.arrivalAt);
@@ -53,23 +38,16 @@ export const BookingCodeSheet = ({
     );
   };
 
-  const handleReissued = (): void => {
-    showSuccessToast(t("checkIn.codes.reissued"));
-    setIsConfirming(false);
-  };
-
   if (isConfirming) {
     return (
-      <ConfirmSheet
+      <MutationSheet
         icon={RefreshCw}
         title={t("checkIn.codes.reissueTitle")}
         message={t("checkIn.codes.reissueMessage", { name })}
         confirmTitle={t("checkIn.codes.reissue")}
         busyTitle={t("checkIn.codes.reissuing")}
-        isBusy={reissueCode.isPending}
-        onConfirm={() =>
-          reissueCode.mutate(attendee.id, { onSuccess: handleReissued, onError: showErrorToast })
-        }
+        mutation={reissueCode}
+        successMessage={t("checkIn.codes.reissued")}
         onClose={() => setIsConfirming(false)}
       />
     );
@@ -83,7 +61,12 @@ export const BookingCodeSheet = ({
         </Text>
       </Card>
       <Row wrap gap="md">
-        <Button flex icon={Copy} title={t("common.copy")} onPress={copyCode} />
+        <Button
+          flex
+          icon={Copy}
+          title={t("common.copy")}
+          onPress={() => copyText(attendee.bookingCode)}
+        />
         <Button
           flex
           variant="secondary"

@@ -12,6 +12,7 @@ import {
   type ChronoMeasurement,
   type ChronoResult,
   VELOCITY_FORMATS,
+  type VelocityUnit,
   evaluateMeasurement,
   parseFps,
 } from "@/models/chrono";
@@ -23,8 +24,12 @@ import { BbWeightPicker, RolePicker } from "./ChronoPickers";
 import { LimitNotice } from "./LimitNotice";
 import { VelocityField } from "./VelocityField";
 import { getAttendeeName } from "./checkInText";
+import { useIsHeightLimited } from "./useIsHeightLimited";
 
 const { Success, Warning, Error: Failure } = Haptics.NotificationFeedbackType;
+
+/** The height of the sheet with every label, and with the limit notice above the button. */
+const FULL_SHEET_HEIGHT = 450;
 
 export interface SavedScan {
   kind: ScanKind;
@@ -51,10 +56,11 @@ export const ChronoForm = ({
 }: ChronoFormProps): ReactElement => {
   const { t } = useTranslation();
   const { velocityUnit, ...lastValues } = useChronoDefaults();
+  const isCompact = useIsHeightLimited(FULL_SHEET_HEIGHT);
   const initialValues = previousMeasurement ?? lastValues;
   // One id per form makes a double tap one scan.
   const [scanId] = useState(randomUUID);
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError, clearErrors } = useForm({
     defaultValues: {
       role: initialValues.role,
       bbWeight: initialValues.bbWeightG.toFixed(2),
@@ -77,6 +83,11 @@ export const ChronoForm = ({
   const bbWeightG = parseNumber(bbWeight.value, BB_WEIGHT_FORMAT).value;
   const measurement = fps && bbWeightG ? { role: role.value, fps, bbWeightG } : undefined;
   const result = measurement && evaluateMeasurement(measurement, event.weaponRules);
+
+  const changeUnit = (unit: VelocityUnit): void => {
+    useChronoDefaults.setState({ velocityUnit: unit });
+    clearErrors("velocity");
+  };
 
   const submitForm = handleSubmit(async () => {
     if (!measurement || !result) {
@@ -104,12 +115,25 @@ export const ChronoForm = ({
     onSaved({ kind, playerName, result });
   });
 
+  const limitNotice = (
+    <LimitNotice
+      rule={event.weaponRules.find(({ category }) => category === role.value)}
+      result={result}
+    />
+  );
+
   return (
     <Column gap="sm">
-      <RolePicker rules={event.weaponRules} value={role.value} onChange={role.onChange} />
+      <RolePicker
+        rules={event.weaponRules}
+        value={role.value}
+        onChange={role.onChange}
+        hidesLabel={isCompact}
+      />
       <BbWeightPicker
         value={bbWeight.value}
         onChange={bbWeight.onChange}
+        hidesLabel={isCompact}
         error={formState.errors.bbWeight?.message}
       />
       <VelocityField
@@ -117,14 +141,11 @@ export const ChronoForm = ({
         onChange={velocity.onChange}
         onSubmit={() => void submitForm()}
         unit={velocityUnit}
-        onUnitChange={(unit) => useChronoDefaults.setState({ velocityUnit: unit })}
+        onUnitChange={changeUnit}
         result={result}
         error={formState.errors.velocity?.message}
       />
-      <LimitNotice
-        rule={event.weaponRules.find(({ category }) => category === role.value)}
-        result={result}
-      />
+      {!isCompact && limitNotice}
       {formState.errors.root?.message && <InputError message={formState.errors.root.message} />}
       <Button
         title={t(`checkIn.chrono.${result?.isOverLimit ? "submitFlagged" : "submit"}.${kind}`)}
@@ -132,6 +153,7 @@ export const ChronoForm = ({
         isBusy={formState.isSubmitting}
         onPress={() => void submitForm()}
       />
+      {isCompact && limitNotice}
     </Column>
   );
 };

@@ -10,21 +10,36 @@ const COMMON_BB_WEIGHTS = ["0.20", "0.25", "0.28", "0.30"];
 /** The number of role chips that a narrow phone shows without scrolling. */
 const VISIBLE_ROLE_COUNT = 4;
 
-const ChipGroup = ({ label, children }: PropsWithChildren<{ label: string }>): ReactElement => (
+interface ChipGroupProps {
+  label: string;
+  /** Leaves `label` to screen readers. */
+  hidesLabel: boolean;
+}
+
+const ChipGroup = ({
+  label,
+  hidesLabel,
+  children,
+}: PropsWithChildren<ChipGroupProps>): ReactElement => (
   <Column role="radiogroup" aria-label={label}>
-    <Text variant="caption">{label}</Text>
+    {!hidesLabel && <Text variant="caption">{label}</Text>}
     <ChipRow>{children}</ChipRow>
   </Column>
 );
 
-interface RolePickerProps {
+interface RolePickerProps extends Pick<ChipGroupProps, "hidesLabel"> {
   rules: readonly WeaponRule[];
   value: WeaponCategory;
   onChange: (role: WeaponCategory) => void;
 }
 
 /** Lists the allowed roles first, and the initial role where it is visible. */
-export const RolePicker = ({ rules, value, onChange }: RolePickerProps): ReactElement => {
+export const RolePicker = ({
+  rules,
+  value,
+  onChange,
+  hidesLabel,
+}: RolePickerProps): ReactElement => {
   const { t } = useTranslation();
   const [initialRole] = useState(value);
   const allowedRoles = WEAPON_CATEGORIES.filter((role) =>
@@ -34,7 +49,7 @@ export const RolePicker = ({ rules, value, onChange }: RolePickerProps): ReactEl
   const leadingRoles = isInitialRoleVisible ? allowedRoles : [initialRole, ...allowedRoles];
 
   return (
-    <ChipGroup label={t("checkIn.chrono.role")}>
+    <ChipGroup label={t("checkIn.chrono.role")} hidesLabel={hidesLabel}>
       {[...new Set([...leadingRoles, ...WEAPON_CATEGORIES])].map((role) => (
         <Chip
           key={role}
@@ -49,15 +64,24 @@ export const RolePicker = ({ rules, value, onChange }: RolePickerProps): ReactEl
   );
 };
 
-interface BbWeightPickerProps {
+interface BbWeightPickerProps extends Pick<ChipGroupProps, "hidesLabel"> {
   value: string;
   onChange: (text: string) => void;
   error?: string;
 }
 
-export const BbWeightPicker = ({ value, onChange, error }: BbWeightPickerProps): ReactElement => {
+/** An uncommon initial weight is the first chip, because its input would lengthen the form. */
+export const BbWeightPicker = ({
+  value,
+  onChange,
+  error,
+  hidesLabel,
+}: BbWeightPickerProps): ReactElement => {
   const { t } = useTranslation();
-  const [isCustom, setIsCustom] = useState(!COMMON_BB_WEIGHTS.includes(value));
+  const [weights] = useState(
+    COMMON_BB_WEIGHTS.includes(value) ? COMMON_BB_WEIGHTS : [value, ...COMMON_BB_WEIGHTS],
+  );
+  const [isCustom, setIsCustom] = useState(false);
 
   const selectWeight = (weight: string): void => {
     setIsCustom(weight === "");
@@ -66,8 +90,8 @@ export const BbWeightPicker = ({ value, onChange, error }: BbWeightPickerProps):
 
   return (
     <Column gap="xs">
-      <ChipGroup label={t("checkIn.chrono.bbWeight")}>
-        {COMMON_BB_WEIGHTS.map((weight) => (
+      <ChipGroup label={t("checkIn.chrono.bbWeight")} hidesLabel={hidesLabel}>
+        {weights.map((weight) => (
           <Chip
             key={weight}
             role="radio"
@@ -89,7 +113,7 @@ export const BbWeightPicker = ({ value, onChange, error }: BbWeightPickerProps):
           hidesLabel
           placeholder={t("checkIn.chrono.customWeight")}
           inputMode="decimal"
-          autoFocus={value === ""}
+          autoFocus
           value={value}
           onChangeText={onChange}
           error={error}

@@ -14,14 +14,16 @@ export const ReadingList = ({ readings }: { readings: ChronoReading[] }): ReactE
   return (
     <ListGroup>
       {readings.map((reading) => {
-        const verdict = t(`checkIn.chrono.${reading.isOverLimit ? "overLimit" : "withinLimit"}`);
+        const limitStatus = t(
+          `checkIn.chrono.${reading.isOverLimit ? "overLimit" : "withinLimit"}`,
+        );
         return (
           <ListRow
             key={reading.id}
             icon={reading.isOverLimit ? TriangleAlert : CircleCheck}
             title={formatMeasurement(t, reading)}
             titleColor={reading.isOverLimit ? "warning" : undefined}
-            subtitle={`${formatDateTime(reading.measuredAt)} · ${verdict}`}
+            subtitle={`${formatDateTime(reading.measuredAt)} · ${limitStatus}`}
           >
             {reading.isOverLimit && <Text variant="caption">{formatLimits(t, reading)}</Text>}
           </ListRow>

@@ -108,11 +108,43 @@ test("the form shows the energy while typing", async () => {
 test("an FPS value typed with the unit set to m/s names the range", async () => {
   await openScanner();
   await scanTicket(giorgos);
-  fireEvent.press(await screen.findByText("m/s"));
+  fireEvent.press(await screen.findByLabelText("FPS, switch to m/s"));
 
   await submitReading("350");
 
   expect(screen.getByText("Enter a value from 16 to 300.")).toBeOnTheScreen();
+});
+
+test("the unit beside the velocity is the one that it is read in", async () => {
+  await openScanner();
+  await scanTicket(giorgos);
+
+  fireEvent.press(await screen.findByText("FPS"));
+  fireEvent.changeText(screen.getByLabelText("Chrono m/s"), "120");
+
+  await screen.findByText("394 FPS");
+  expect(screen.getByLabelText(/switch to/)).toHaveTextContent("m/s");
+});
+
+test("switching the unit clears the range error of the previous one", async () => {
+  await openScanner();
+  await scanTicket(giorgos);
+  fireEvent.press(await screen.findByText("FPS"));
+  await submitReading("350");
+
+  fireEvent.press(screen.getByText("m/s"));
+
+  expect(screen.queryByText("Enter a value from 16 to 300.")).toBeNull();
+});
+
+test("a re-test offers the player's uncommon BB weight as a chip", async () => {
+  await openScanner(createCheckInApi([buildCheckIn({ bbWeightG: 0.32 })]));
+  await screen.findByText("1 of 1 checked in");
+  await scanTicket(giorgos);
+
+  fireEvent.press(await screen.findByText("Add re-test"));
+
+  expect(await screen.findByRole("radio", { name: "0.32" })).toBeChecked();
 });
 
 test("a flagged check-in has the warning haptic", async () => {

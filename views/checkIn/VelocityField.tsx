@@ -4,10 +4,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import {
   Column,
+  Icon,
   InputError,
+  MIN_TOUCH_SIZE,
+  Pressable,
   Row,
   Text,
-  TextButton,
   TextInput,
   fontFamilies,
   radii,
@@ -71,21 +73,26 @@ export const VelocityField = ({
               value={value}
               onChangeText={onChange}
               onSubmitEditing={onSubmit}
-              style={[styles.figure, styles.input]}
+              style={[styles.number, styles.input]}
             />
           </Column>
-          <TextButton
-            icon={ArrowLeftRight}
-            color="textSecondary"
-            title={UNIT_SYMBOLS[otherUnit]}
+          <Pressable
+            aria-label={t("checkIn.chrono.switchUnit", {
+              unit: UNIT_SYMBOLS[unit],
+              otherUnit: UNIT_SYMBOLS[otherUnit],
+            })}
             onPress={() => onUnitChange(otherUnit)}
-          />
+            style={styles.unitButton}
+          >
+            <Icon icon={ArrowLeftRight} color="accent" size={16} />
+            <Text variant="rowTitle">{UNIT_SYMBOLS[unit]}</Text>
+          </Pressable>
         </Row>
         <Column style={styles.energy}>
           <Text variant="caption">
             {unit === "mps" && result ? `${result.fps} FPS` : t("checkIn.chrono.energy")}
           </Text>
-          <Text color={energyColor} allowFontScaling={false} style={[styles.figure, styles.joules]}>
+          <Text color={energyColor} allowFontScaling={false} style={[styles.number, styles.joules]}>
             {(result?.joules ?? 0).toFixed(2)}
             <Text variant="rowTitle" color={energyColor}>
               {"\u00a0J"}
@@ -106,8 +113,16 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radii.group,
   },
-  figure: { fontSize: 34, fontFamily: fontFamilies.bold, letterSpacing: -0.5 },
+  number: { fontSize: 34, fontFamily: fontFamilies.bold, letterSpacing: -0.5 },
   input: { height: 46, padding: 0 },
+  unitButton: {
+    alignSelf: "stretch",
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    minWidth: MIN_TOUCH_SIZE,
+    paddingTop: 1,
+    paddingBottom: 6,
+  },
   energy: { minWidth: "32%", paddingTop: spacing.sm },
   joules: { lineHeight: 46 },
 });

@@ -6,7 +6,7 @@ import { calculateJoules } from "@/models/rules";
 import { formatTime } from "@/utils/athensTime";
 
 /** Joins `parts` so that a line breaks only between them. */
-const joinUnbroken = (parts: string[]): string =>
+const joinNonBreakingParts = (parts: string[]): string =>
   parts.map((part) => part.replace(/ /g, "\u00a0")).join(" · ");
 
 export const getAttendeeName = (t: TFunction, attendee: Attendee): string =>
@@ -14,7 +14,7 @@ export const getAttendeeName = (t: TFunction, attendee: Attendee): string =>
 
 /** "Attica Wolves · K7MXP 4TR9H" */
 export const formatTeamAndCode = ({ teamName, bookingCode }: Attendee): string => {
-  const code = joinUnbroken([formatBookingCode(bookingCode)]);
+  const code = joinNonBreakingParts([formatBookingCode(bookingCode)]);
   return teamName ? `${teamName} · ${code}` : code;
 };
 
@@ -23,7 +23,7 @@ export const formatMeasurement = (
   t: TFunction,
   { role, fps, bbWeightG }: ChronoMeasurement,
 ): string =>
-  joinUnbroken([
+  joinNonBreakingParts([
     t(`event.weaponCategories.${role}`),
     `${fps} FPS`,
     `${bbWeightG.toFixed(2)} g`,

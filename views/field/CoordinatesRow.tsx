@@ -1,20 +1,12 @@
-import * as Clipboard from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
 import Navigation from "lucide-react-native/icons/navigation";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, Platform } from "react-native";
 import type { FieldSummary } from "@/api/schema";
-import {
-  Column,
-  IconButton,
-  ListRow,
-  Row,
-  showErrorToast,
-  showSuccessToast,
-  spacing,
-} from "@/components";
+import { Column, IconButton, ListRow, Row, showErrorToast, spacing } from "@/components";
 import { formatCoordinates } from "@/utils/coordinates";
+import { copyText } from "@/utils/copyText";
 
 /** Returns the link that shows the position of the field in the phone's own maps app. */
 const buildMapsLink = ({ name, lat, lng }: FieldSummary): string =>
@@ -25,11 +17,6 @@ const buildMapsLink = ({ name, lat, lng }: FieldSummary): string =>
 export const CoordinatesRow = ({ field }: { field: FieldSummary }): ReactElement => {
   const { t } = useTranslation();
   const coordinates = formatCoordinates(field);
-
-  const copyCoordinates = async (): Promise<void> => {
-    await Clipboard.setStringAsync(coordinates);
-    showSuccessToast(t("common.copied"));
-  };
 
   return (
     <Row style={{ paddingRight: spacing.sm }}>
@@ -46,7 +33,7 @@ export const CoordinatesRow = ({ field }: { field: FieldSummary }): ReactElement
         variant="raised"
         icon={Copy}
         label={t("field.copyCoordinates")}
-        onPress={() => void copyCoordinates().catch(showErrorToast)}
+        onPress={() => copyText(coordinates)}
       />
     </Row>
   );

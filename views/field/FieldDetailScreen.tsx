@@ -37,7 +37,7 @@ const FieldDetail = ({ field, query }: FieldDetailProps): ReactElement => {
   const { appendDistance } = useFieldCaptions();
   const isOwner = useSessionStore((state) => state.user?.id === field.ownerId);
   const layout = buildFieldLayout(field);
-  const facts = [
+  const captionParts = [
     appendDistance(field.region, field),
     field.boundary && formatArea(t, layout.boundary),
   ];
@@ -69,7 +69,7 @@ const FieldDetail = ({ field, query }: FieldDetailProps): ReactElement => {
         <Text variant={field.name.length > LONG_NAME_LENGTH ? "cardTitle" : "title"} role="heading">
           {field.name}
         </Text>
-        <Text variant="caption">{facts.filter(Boolean).join(" · ")}</Text>
+        <Text variant="caption">{captionParts.filter(Boolean).join(" · ")}</Text>
       </Column>
       <StaleDataNotice query={query} />
       <FieldLegend layout={layout} />
