@@ -100,9 +100,10 @@ export const useAttendeeListDownload = (
 
 export const useReissueBookingCode = (
   eventId: string,
-): UseMutationResult<Attendee, Error, string> =>
+  registrationId: string,
+): UseMutationResult<Attendee, Error, void> =>
   useMutation({
-    mutationFn: (registrationId) =>
+    mutationFn: () =>
       sendRequest((client) =>
         client.POST("/events/{eventId}/attendees/{registrationId}/booking-code", {
           params: { path: { eventId, registrationId } },

@@ -1,4 +1,4 @@
-import { formatTime } from "@/utils/athensTime";
+import { addDays, formatTime } from "@/utils/athensTime";
 import {
   buildSchedule,
   createAccount,
@@ -42,7 +42,7 @@ test("a past game is repeated a week later in 4 taps from the Organize tab", asy
   const [copy] = await listOwnEvents(organizer, "upcoming");
   expect([copy.title, copy.date, formatTime(copy.arrivalAt)]).toEqual([
     "Sunday Skirmish",
-    getFutureDate(8),
+    addDays(event.date, 7),
     "09:00",
   ]);
 });

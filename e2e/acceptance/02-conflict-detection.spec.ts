@@ -1,10 +1,14 @@
+import { addDays } from "@/utils/athensTime";
 import { buildSchedule, createAccount, publishEvent } from "../support/api";
 import { expect, openApp, pressButton, pressSheetButton, test } from "../support/fixtures";
 import { fillSchedule, getDefaultEventDate, listOwnEvents } from "../support/wizard";
 
 test("an overlap is blocked on the same part and publishes on another", async ({ page }) => {
+  const date = getDefaultEventDate();
+  // The wizard defaults to `date` even when Saturday ends during the test.
+  await page.clock.setFixedTime(`${addDays(date, -1)}T10:00:00Z`);
   const organizer = await createAccount();
-  await publishEvent(organizer, { title: "Morning Game", ...buildSchedule(getDefaultEventDate()) });
+  await publishEvent(organizer, { title: "Morning Game", ...buildSchedule(date) });
   await openApp(page, organizer, "/events/new");
   await page.getByLabel("Title").fill("Afternoon Game");
   await fillSchedule(page, ["14:00", "14:15", "14:30", "15:00", "17:30", "18:00"]);

@@ -59,7 +59,7 @@ export const field: typeof english = {
     partRemoved: "Ο τομέας {{name}} θα αφαιρεθεί με την αποθήκευση.",
     restorePart: "Επαναφορά",
     duplicatePartName: "Υπάρχει άλλος τομέας με αυτό το όνομα.",
-    overlapTitle: "{{first}} και {{second}} επικαλύπτονται",
+    overlapTitle: "Επικαλύπτονται: {{first}} και {{second}}",
     overlapMessage:
       "Οι κρατήσεις ελέγχονται ανά τομέα, οπότε δύο παιχνίδια μπορεί να βρεθούν στον ίδιο χώρο.",
     hotspotsHint: "Δείξε στους παίκτες το πάρκινγκ, τη ζώνη ασφαλείας και τον χρονογράφο.",

@@ -25,7 +25,7 @@ export const organize: typeof english = {
   occupancy: "{{occupiedCount}} από {{capacity}} θέσεις",
   manageEvent: "Διαχείριση παιχνιδιού",
   editAndPublish: "Επεξεργασία και δημοσίευση",
-  duplicate: "Αντίγραφο",
+  duplicate: "Επανάληψη",
   duplicateToDate: "Επανάληψη άλλη ημέρα",
   scanner: "Σάρωση check-in",
   registrations: "Συμμετοχές",
@@ -42,7 +42,7 @@ export const organize: typeof english = {
   cancelFinishedMessage:
     "Έχει λήξει, άρα δεν ειδοποιείται κανείς και τα check-in παραμένουν. Η ακύρωση δεν αναιρείται.",
   cancelReason: "Λόγος ακύρωσης",
-  cancelReasonExample: "Απαγόρευση λόγω πυρκαγιάς",
+  cancelReasonExample: "Υψηλός κίνδυνος πυρκαγιάς",
   deleteEvent: "Διαγραφή παιχνιδιού",
   deleteTitle: "Να διαγραφεί το παιχνίδι;",
   deleteMessage:
