@@ -91,6 +91,17 @@ test("the scanner refuses a ticket whose code was reissued", async ({ page }) =>
   await expect(page.getByText("The list has a different code for Nikos Pappas")).toBeVisible();
 });
 
+test("a player is checked in from the player list that the scanner opens", async ({ page }) => {
+  const { organizer, event } = await createEventWithTickets();
+  await openScanner(page, organizer, event);
+
+  await pressButton(page, /Player list/);
+  await pressButton(page, /Nikos Pappas/);
+  await submitReading(page, "350");
+
+  await expect(page.getByRole("radio", { name: "Checked in 1" })).toBeVisible();
+});
+
 test("the chrono form's button fits above the number pad of a small phone", async ({ page }) => {
   const { organizer, event } = await createEventWithTickets();
   // 640 points, less the status bar and a number pad of 270.

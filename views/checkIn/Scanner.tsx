@@ -1,3 +1,5 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { useIsFocused } from "expo-router";
 import CameraOff from "lucide-react-native/icons/camera-off";
 import Search from "lucide-react-native/icons/search";
 import { type ReactElement, useState } from "react";
@@ -45,6 +47,7 @@ export const Scanner = ({
 }): ReactElement => {
   const { t } = useTranslation();
   const { openSettings } = useDeviceServices();
+  const isFocused = useIsFocused();
   const permission = useCameraPermission();
   const attendance = query.data;
   const { lookup, openLookup, closeLookup, handleCameraScan } = useTicketLookup(
@@ -110,13 +113,21 @@ export const Scanner = ({
           {!isCameraUsable && <AttendeeListLink attendance={attendance} />}
         </SearchPane>
       )}
-      {lookup && (
-        <ScanResultSheet
-          attendance={attendance}
-          lookup={lookup}
-          onSaved={handleSaved}
-          onClose={closeLookup}
-        />
+      {/*
+        A sheet renders at its provider, and the root's provider is outside FixedColorScheme.
+        All providers share one measured height, which a hidden one would set to 0.
+      */}
+      {isFocused && (
+        <BottomSheetModalProvider>
+          {lookup && (
+            <ScanResultSheet
+              attendance={attendance}
+              lookup={lookup}
+              onSaved={handleSaved}
+              onClose={closeLookup}
+            />
+          )}
+        </BottomSheetModalProvider>
       )}
     </>
   );

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { useKeepAwake } from "expo-keep-awake";
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
@@ -45,19 +44,16 @@ export const ScannerScreen = ({ eventId }: { eventId: string }): ReactElement =>
   return (
     <FixedColorScheme value="dark">
       {isFocused && <StatusBar style="light" />}
-      {/* Sheets render at their provider, and the root's provider is outside FixedColorScheme. */}
-      <BottomSheetModalProvider>
-        {query.data ? (
-          <Scanner query={{ ...query, data: query.data }} />
-        ) : (
-          <Screen title={t("checkIn.scanner.title")}>
-            <ScreenScrollView>
-              <ScanQueueStatus />
-              <MissingListState query={query} />
-            </ScreenScrollView>
-          </Screen>
-        )}
-      </BottomSheetModalProvider>
+      {query.data ? (
+        <Scanner query={{ ...query, data: query.data }} />
+      ) : (
+        <Screen title={t("checkIn.scanner.title")}>
+          <ScreenScrollView>
+            <ScanQueueStatus />
+            <MissingListState query={query} />
+          </ScreenScrollView>
+        </Screen>
+      )}
     </FixedColorScheme>
   );
 };
