@@ -6,9 +6,9 @@ import { useTranslation } from "react-i18next";
 import { useReissueBookingCode } from "@/api/attendeeLists";
 import type { Attendee, AttendeeListEvent } from "@/api/schema";
 import { Button, Card, MutationSheet, Row, Sheet, Text, showErrorToast } from "@/components";
+import { copyText } from "@/components/copyText";
 import { useDeviceServices } from "@/device/services";
 import { formatBookingCode } from "@/models/bookingCode";
-import { copyText } from "@/utils/copyText";
 import { useFormatter } from "@/utils/formatter";
 import { getAttendeeName } from "./checkInText";
 

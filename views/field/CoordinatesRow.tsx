@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { Linking, Platform } from "react-native";
 import type { FieldSummary } from "@/api/schema";
 import { Column, IconButton, ListRow, Row, showErrorToast, spacing } from "@/components";
+import { copyText } from "@/components/copyText";
 import { formatCoordinates } from "@/utils/coordinates";
-import { copyText } from "@/utils/copyText";
 
 /** Returns the link that shows the position of the field in the phone's own maps app. */
 const buildMapsLink = ({ name, lat, lng }: FieldSummary): string =>

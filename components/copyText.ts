@@ -1,6 +1,6 @@
 import { setStringAsync } from "expo-clipboard";
-import { showErrorToast, showSuccessToast } from "@/components";
 import { i18n } from "@/i18n";
+import { showErrorToast, showSuccessToast } from "./Toast";
 
 /** Copies `text` to the clipboard and shows the result in a toast. */
 export const copyText = (text: string): void => {
