@@ -17,6 +17,8 @@ CREATE TABLE registrations (
     UNIQUE (booking_code, event_id)
 );
 CREATE INDEX ON registrations (event_id, status, queue_number);
+-- The capacity check runs under the event's lock. With the index above it would read the waitlist too.
+CREATE INDEX registrations_occupying ON registrations (event_id) WHERE status IN ('approved', 'checked_in');
 CREATE INDEX ON registrations (user_id, event_id);
 CREATE INDEX ON registrations (team_id, event_id) WHERE team_id IS NOT NULL;
 

@@ -64,27 +64,34 @@ func NewPublisher(db *gorm.DB, logger *slog.Logger) *Publisher {
 
 // PublishToUsers sends message to the sockets of userIDs.
 func (p *Publisher) PublishToUsers(ctx context.Context, userIDs []uuid.UUID, message Message) {
+	var envelopes []envelope
 	for chunk := range slices.Chunk(userIDs, maxRecipientsPerEnvelope) {
-		p.sendEnvelope(ctx, envelope{Message: message, UserIDs: chunk})
+		envelopes = append(envelopes, envelope{Message: message, UserIDs: chunk})
 	}
+	p.sendEnvelopes(ctx, envelopes...)
 }
 
 // PublishToAll sends message to every socket.
 func (p *Publisher) PublishToAll(ctx context.Context, message Message) {
-	p.sendEnvelope(ctx, envelope{Message: message, IsBroadcast: true})
+	p.sendEnvelopes(ctx, envelope{Message: message, IsBroadcast: true})
 }
 
 // CloseRevokedSockets closes, on every replica, the sockets of userID whose session row is deleted.
 func (p *Publisher) CloseRevokedSockets(ctx context.Context, userID uuid.UUID) {
-	p.sendEnvelope(ctx, envelope{UserIDs: []uuid.UUID{userID}, IsRevocation: true})
+	p.sendEnvelopes(ctx, envelope{UserIDs: []uuid.UUID{userID}, IsRevocation: true})
 }
 
-func (p *Publisher) sendEnvelope(ctx context.Context, envelope envelope) {
-	payload, err := json.Marshal(envelope)
+// sendEnvelopes sends one NOTIFY per envelope, all in one statement.
+func (p *Publisher) sendEnvelopes(ctx context.Context, envelopes ...envelope) {
+	if len(envelopes) == 0 {
+		return
+	}
+	payloads, err := json.Marshal(envelopes)
 	if err == nil {
-		err = p.db.WithContext(ctx).Exec("SELECT pg_notify(?, ?)", channelName, string(payload)).Error
+		err = p.db.WithContext(ctx).
+			Exec("SELECT pg_notify(?, value) FROM json_array_elements_text(?)", channelName, string(payloads)).Error
 	}
 	if err != nil {
-		p.logger.Error("publish realtime message", "type", envelope.Message.Type, "error", err)
+		p.logger.Error("publish realtime message", "type", envelopes[0].Message.Type, "error", err)
 	}
 }

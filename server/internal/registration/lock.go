@@ -21,6 +21,8 @@ type EventLock struct {
 	// Now is the time at which the lock was acquired.
 	Now        time.Time
 	changedIDs []uuid.UUID
+	// hasQueueMoved is true once an existing registration has entered or left the pending status.
+	hasQueueMoved bool
 }
 
 // LockEvent locks the event eventID until tx ends. The lock order is field, event, registration.
@@ -36,8 +38,9 @@ func LockEvent(tx *gorm.DB, clock clock.Clock, eventID uuid.UUID) (*EventLock, e
 // separate statement: one that also took the lock would count from a snapshot made before the wait.
 func (l *EventLock) CountOccupied() (int, error) {
 	var occupiedCount int64
+	// The statuses are literals, so that the statement can use the index registrations_occupying.
 	err := l.Tx.Model(&model.Registration{}).
-		Where("event_id = ? AND status IN ?", l.Event.ID, model.OccupyingStatuses).
+		Where("event_id = ? AND status IN ('approved', 'checked_in')", l.Event.ID).
 		Count(&occupiedCount).Error
 	return int(occupiedCount), err
 }
@@ -89,7 +92,10 @@ func (l *EventLock) updateRegistrations(
 	if err != nil {
 		return err
 	}
-	for index := range registrations {
+	for index, registration := range registrations {
+		if registration.Status == model.RegistrationPending || status == model.RegistrationPending {
+			l.hasQueueMoved = true
+		}
 		registrations[index].Status = status
 	}
 	return l.recordStatusChanges(registrations)

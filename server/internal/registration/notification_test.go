@@ -1,6 +1,7 @@
 package registration_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/samber/lo"
@@ -66,4 +67,28 @@ func TestLeavingWaitlistUpdatesOnlyPlayersWithLaterPosition(t *testing.T) {
 	assert.Empty(t, earlierSocket.ReadPublishedMessages(t))
 	expected := []realtime.Message{{Type: realtime.RegistrationUpdated, EventID: &event.ID}}
 	assert.Equal(t, expected, laterSocket.ReadPublishedMessages(t))
+}
+
+func TestPromotionUpdatesTheWaitlist(t *testing.T) {
+	t.Parallel()
+	server, event := startWithEvent(t, test.EventOptions{Capacity: 1, ApprovalMode: "auto"})
+	players := registerPlayers(t, server, event, 3)
+	socket := server.OpenSocket(t, players[2].Client)
+
+	players[0].CancelRegistration(t)
+
+	expected := []realtime.Message{{Type: realtime.RegistrationUpdated, EventID: &event.ID}}
+	assert.Equal(t, expected, socket.ReadPublishedMessages(t))
+}
+
+func TestReissuedBookingCodeDoesNotUpdateTheWaitlist(t *testing.T) {
+	t.Parallel()
+	server, event := startWithEvent(t, test.EventOptions{Capacity: 1, ApprovalMode: "auto"})
+	players := registerPlayers(t, server, event, 2)
+	socket := server.OpenSocket(t, players[1].Client)
+
+	path := test.BuildEventPath(event, "/attendees/"+players[0].Registration.ID.String()+"/booking-code")
+	test.RequireStatus(t, server.Organizer.Post(t, path, nil), http.StatusOK)
+
+	assert.Empty(t, socket.ReadPublishedMessages(t))
 }

@@ -51,8 +51,8 @@ const selectSubscriberIDsSQL = `
 		UNION SELECT organizer_id FROM events WHERE id = @eventID
 		UNION SELECT users.id FROM event_staff_members JOIN users USING (email) WHERE event_id = @eventID
 		UNION SELECT user_id FROM registrations
-		WHERE @hasWaitlist AND event_id = @eventID AND status = 'pending' AND queue_number > (
-			SELECT min(queue_number) FROM registrations WHERE id IN @registrationIDs AND status <> 'checked_in'
+		WHERE @hasWaitlistMoved AND event_id = @eventID AND status = 'pending' AND queue_number > (
+			SELECT min(queue_number) FROM registrations WHERE id IN @registrationIDs
 		)
 	) subscribers WHERE user_id IS NOT NULL`
 
@@ -65,9 +65,9 @@ func (s *Service) PublishChanges(ctx context.Context, lock *EventLock) {
 	}
 	var userIDs []uuid.UUID
 	params := map[string]any{
-		"registrationIDs": lock.changedIDs,
-		"eventID":         lock.Event.ID,
-		"hasWaitlist":     lock.Event.ApprovalMode == model.ApprovalAuto,
+		"registrationIDs":  lock.changedIDs,
+		"eventID":          lock.Event.ID,
+		"hasWaitlistMoved": lock.hasQueueMoved && lock.Event.ApprovalMode == model.ApprovalAuto,
 	}
 	if err := s.db.WithContext(ctx).Raw(selectSubscriberIDsSQL, params).Pluck("user_id", &userIDs).Error; err != nil {
 		s.logger.Error("select realtime subscribers", "eventId", lock.Event.ID, "error", err)
