@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strconv"
 	"time"
 
 	"github.com/golang-migrate/migrate/v4"
@@ -21,15 +22,16 @@ import (
 	"enedra/server/migrations"
 )
 
-// Registrations for one event wait for one row lock, so a larger pool lowers their throughput.
-const maxConnectionCount = 20
+// MaxConnectionCount is the size of the pool. Registrations for one event wait for one row lock, so
+// a larger pool lowers their throughput.
+const MaxConnectionCount = 20
 
 // RowLock locks the selected rows until the transaction ends. Unlike FOR UPDATE, it does not block
 // inserts that reference those rows.
 var RowLock = clause.Locking{Strength: "NO KEY UPDATE"}
 
 // Open applies pending migrations to the database at databaseURL and returns a connection pool.
-func Open(databaseURL string) (*gorm.DB, error) {
+func Open(databaseURL string, poolOptions ...stdlib.OptionOpenDB) (*gorm.DB, error) {
 	config, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
@@ -37,13 +39,14 @@ func Open(databaseURL string) (*gorm.DB, error) {
 	if err := applyMigrations(config); err != nil {
 		return nil, fmt.Errorf("migrate the database at DATABASE_URL: %w", err)
 	}
-	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
-	pool.SetMaxOpenConns(maxConnectionCount)
-	pool.SetMaxIdleConns(maxConnectionCount)
+	pool := stdlib.OpenDB(*config, append(poolOptions, stdlib.OptionAfterConnect(scanTimestampsAsUTC))...)
+	pool.SetMaxOpenConns(MaxConnectionCount)
+	pool.SetMaxIdleConns(MaxConnectionCount)
 	return gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		// GORM's logger prints bound values, which include emails and hashes.
 		Logger:                 logger.Discard,
 		SkipDefaultTransaction: true,
+		ClauseBuilders:         map[string]clause.ClauseBuilder{"LIMIT": writeLiteralLimit},
 	})
 }
 
@@ -75,6 +78,17 @@ func applyMigrations(config *pgx.ConnConfig) (err error) {
 		return err
 	}
 	return nil
+}
+
+// writeLiteralLimit replaces GORM's "LIMIT $1", for which PostgreSQL plans a prepared statement again
+// on every execution. Planning a list takes as long as running it.
+func writeLiteralLimit(limitClause clause.Clause, builder clause.Builder) {
+	limit := limitClause.Expression.(clause.Limit)
+	rowCount := "ALL"
+	if limit.Limit != nil && *limit.Limit >= 0 {
+		rowCount = strconv.Itoa(*limit.Limit)
+	}
+	clause.Expr{SQL: fmt.Sprintf("LIMIT %s OFFSET %d", rowCount, limit.Offset)}.Build(builder)
 }
 
 func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {

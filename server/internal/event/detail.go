@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -62,16 +63,29 @@ func loadDetails(db *gorm.DB, viewer model.User, summaries []Summary) ([]Detail,
 	return lo.Map(summaries, func(summary Summary, _ int) Detail { return buildDetail(summary, viewer, rows) }), nil
 }
 
-// relatedRows holds the rows that belong to a set of events. Its maps are keyed by event id, except
-// for organizers, which is keyed by user id.
+// relatedRows holds the rows that belong to a set of events. Its maps are keyed by event id.
 type relatedRows struct {
+	detailColumns map[uuid.UUID]detailColumns
 	weaponRules   map[uuid.UUID][]model.WeaponRule
 	grenadeRules  map[uuid.UUID][]model.GrenadeRule
 	announcements map[uuid.UUID][]model.Announcement
 	registrations map[uuid.UUID]registration.Detail
-	organizers    map[uuid.UUID]model.User
 	staffEventIDs []uuid.UUID
 }
+
+// detailColumns holds the values of one event that a Summary lacks.
+type detailColumns struct {
+	ID                 uuid.UUID
+	Description        string
+	CancellationReason *string
+	CreatedAt          time.Time
+	OrganizerName      string
+}
+
+const selectDetailColumnsSQL = `
+	SELECT events.id, description, cancellation_reason, events.created_at, users.display_name AS organizer_name
+	FROM events LEFT JOIN users ON users.id = events.organizer_id
+	WHERE events.id IN ?`
 
 func loadRelatedRows(db *gorm.DB, viewer model.User, eventIDs []uuid.UUID) (relatedRows, error) {
 	weaponRules, grenadeRules, err := listRules(db, eventIDs)
@@ -83,12 +97,11 @@ func loadRelatedRows(db *gorm.DB, viewer model.User, eventIDs []uuid.UUID) (rela
 		return relatedRows{}, err
 	}
 	var announcements []model.Announcement
-	var organizers []model.User
+	var columns []detailColumns
 	var staffEventIDs []uuid.UUID
 	err = errors.Join(
 		db.Order("created_at DESC, id DESC").Find(&announcements, "event_id IN ?", eventIDs).Error,
-		db.Select("id", "display_name").
-			Find(&organizers, "id IN (SELECT organizer_id FROM events WHERE id IN ?)", eventIDs).Error,
+		db.Raw(selectDetailColumnsSQL, eventIDs).Find(&columns).Error,
 		db.Model(&model.EventStaffMember{}).Where("email = ? AND event_id IN ?", viewer.Email, eventIDs).
 			Pluck("event_id", &staffEventIDs).Error,
 	)
@@ -97,15 +110,19 @@ func loadRelatedRows(db *gorm.DB, viewer model.User, eventIDs []uuid.UUID) (rela
 		grenadeRules:  lo.GroupBy(grenadeRules, func(row model.GrenadeRule) uuid.UUID { return row.EventID }),
 		announcements: lo.GroupBy(announcements, func(row model.Announcement) uuid.UUID { return row.EventID }),
 		registrations: lo.KeyBy(registrations, func(row registration.Detail) uuid.UUID { return row.EventID }),
-		organizers:    lo.KeyBy(organizers, func(row model.User) uuid.UUID { return row.ID }),
+		detailColumns: lo.KeyBy(columns, func(row detailColumns) uuid.UUID { return row.ID }),
 		staffEventIDs: staffEventIDs,
 	}, err
 }
 
 func buildDetail(summary Summary, viewer model.User, rows relatedRows) Detail {
+	columns := rows.detailColumns[summary.ID]
+	summary.Description = columns.Description
+	summary.CancellationReason = columns.CancellationReason
+	summary.CreatedAt = columns.CreatedAt
 	detail := Detail{
 		Summary:       summary,
-		OrganizerName: rows.organizers[lo.FromPtr(summary.OrganizerID)].DisplayName,
+		OrganizerName: columns.OrganizerName,
 		ViewerRole:    RolePlayer,
 		WeaponRules:   rows.weaponRules[summary.ID],
 		GrenadeRules:  rows.grenadeRules[summary.ID],

@@ -15,6 +15,9 @@ import (
 // DefaultRadiusKm is the Discover radius of a request that has a position and no radius.
 const DefaultRadiusKm = 100
 
+// eventDurationBound exceeds the duration of every event, also across a clock change.
+const eventDurationBound = (model.MaxScheduleDays + 1) * 24 * time.Hour
+
 // DiscoverFilter narrows DiscoverEvents and DiscoverFields. A nil property matches every event.
 type DiscoverFilter struct {
 	Center   *model.Position
@@ -57,17 +60,21 @@ func (s *Service) DiscoverFields(ctx context.Context, filter DiscoverFilter) ([]
 
 func (s *Service) selectOpenEvents(db *gorm.DB, filter DiscoverFilter) *gorm.DB {
 	query := db.Table("events").Where("status = 'published' AND start_at > ?", s.clock.Now())
+	// The bounds on start_at exclude no match. They shorten the index scan.
 	if filter.StartDate != nil {
-		query = query.Where("end_at > ?", clock.GetAthensMidnight(*filter.StartDate))
+		rangeStart := clock.GetAthensMidnight(*filter.StartDate)
+		query = query.Where("end_at > ? AND start_at > ?", rangeStart, rangeStart.Add(-eventDurationBound))
 	}
 	if filter.EndDate != nil {
-		query = query.Where("arrival_at < ?", clock.GetAthensMidnight(*filter.EndDate).AddDate(0, 0, 1))
+		rangeEnd := clock.GetAthensMidnight(*filter.EndDate).AddDate(0, 0, 1)
+		query = query.Where("arrival_at < ? AND start_at < ?", rangeEnd, rangeEnd.Add(eventDurationBound))
 	}
 	if filter.FieldID != nil {
 		query = query.Where("field_id = ?", *filter.FieldID)
 	}
 	if center := filter.Center; center != nil {
-		query = query.Where("field_id IN (SELECT id FROM fields WHERE calculate_distance_km(lat, lng, ?, ?) <= ?)",
+		// With IS TRUE, PostgreSQL hashes the nearby fields once and does not join a field to each event.
+		query = query.Where("field_id IN (SELECT id FROM fields WHERE calculate_distance_km(lat, lng, ?, ?) <= ?) IS TRUE",
 			center.Lat, center.Lng, filter.RadiusKm)
 	}
 	return query

@@ -8,7 +8,8 @@ import (
 	"enedra/server/internal/registration"
 )
 
-// Summary is an event with the related values that a list row shows.
+// Summary is an event with the related values that a list row shows. Its Description,
+// CancellationReason and CreatedAt are loaded only for a Detail.
 type Summary struct {
 	model.Event
 	FieldName              string
@@ -32,8 +33,11 @@ const (
 )
 
 // The subquery has already applied the page limit, so the joins and counts run for one page only.
+// LIMIT 1 keeps a join an index lookup; the planner would otherwise hash every field, and every
+// registration of the viewer.
 const selectSummariesSQL = `
-	SELECT events.*, counts.*,
+	SELECT events.id, field_id, organizer_id, title, arrival_at, briefing_at, chrono_at, start_at, debrief_at,
+		end_at, capacity, fee_cents, approval_mode, events.status, events.archived_at, counts.*,
 		fields.name AS field_name, fields.region AS field_region, fields.lat AS field_lat,
 		fields.lng AS field_lng, fields.boundary AS field_boundary,
 		(
@@ -44,20 +48,23 @@ const selectSummariesSQL = `
 		) AS field_parts,
 		registrations.status AS viewer_status,
 		` + registration.WaitlistPositionSQL + ` AS viewer_waitlist_position
-	FROM (?) AS events
-	JOIN fields ON fields.id = events.field_id
+	FROM (?) AS page
+	JOIN events ON events.id = page.id
+	CROSS JOIN LATERAL (SELECT * FROM fields WHERE id = events.field_id LIMIT 1) AS fields
 	CROSS JOIN LATERAL (
 		SELECT count(*) FILTER (WHERE status IN ('approved', 'checked_in')) AS occupied_count,
 			count(*) FILTER (WHERE status = 'pending') AS pending_count
 		FROM registrations WHERE event_id = events.id
 	) AS counts
-	LEFT JOIN registrations ON registrations.event_id = events.id AND registrations.email = ?
+	LEFT JOIN LATERAL (
+		SELECT * FROM registrations WHERE event_id = events.id AND email = ? LIMIT 1
+	) AS registrations ON true
 	ORDER BY `
 
 // listSummaries returns a Summary, as viewer sees it, for each row of eventsQuery.
 func (s *Service) listSummaries(db *gorm.DB, viewer model.User, eventsQuery *gorm.DB, order sortOrder) ([]Summary, error) {
 	var summaries []Summary
-	err := db.Raw(selectSummariesSQL+string(order), eventsQuery, viewer.Email).Find(&summaries).Error
+	err := db.Raw(selectSummariesSQL+string(order), eventsQuery.Select("events.id"), viewer.Email).Find(&summaries).Error
 	now := s.clock.Now()
 	for index := range summaries {
 		summaries[index].Status = summaries[index].GetStatusAt(now)

@@ -2,12 +2,14 @@
 package httpapi
 
 import (
+	"bytes"
 	"context"
 	"log/slog"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
 	recoverer "github.com/gofiber/fiber/v3/middleware/recover"
+	"github.com/segmentio/encoding/json"
 )
 
 const (
@@ -29,6 +31,7 @@ func NewRouter(logger *slog.Logger, trustedProxies []string) *fiber.App {
 		WriteTimeout:       time.Minute,
 		IdleTimeout:        2 * time.Minute,
 		ErrorHandler:       writeError,
+		JSONEncoder:        encodeJSON,
 		TrustProxy:         true,
 		TrustProxyConfig:   fiber.TrustProxyConfig{Proxies: trustedProxies},
 		ProxyHeader:        fiber.HeaderXForwardedFor,
@@ -36,6 +39,18 @@ func NewRouter(logger *slog.Logger, trustedProxies []string) *fiber.App {
 	})
 	router.Use(logRequests(logger), recoverer.New(recoverer.Config{EnableStackTrace: true}), limitRequestDuration)
 	return router
+}
+
+// encodeJSON copies a json.RawMessage without parsing it. Those are polygons from json columns, which
+// PostgreSQL has validated, and they make up most of an event list.
+func encodeJSON(value any) ([]byte, error) {
+	var output bytes.Buffer
+	encoder := json.NewEncoder(&output)
+	encoder.SetTrustRawMessage(true)
+	encoder.SetEscapeHTML(false)
+	encoder.SetAppendNewline(false)
+	err := encoder.Encode(value)
+	return output.Bytes(), err
 }
 
 // logRequests logs the path without the query string, which can hold a position or a name.

@@ -56,7 +56,8 @@ func (s *Service) SearchTeams(
 ) (pagination.Page[Summary], error) {
 	query := selectSummaries(s.db.WithContext(ctx), viewer)
 	for word := range strings.FieldsSeq(searchText) {
-		query = query.Where("strpos(teams.search_name, normalize_search_text(?)) > 0", word)
+		// The subquery normalizes word once, not once per team.
+		query = query.Where("strpos(teams.search_name, (SELECT normalize_search_text(?))) > 0", word)
 	}
 	return listSummaryPage(query, page)
 }
