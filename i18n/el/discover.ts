@@ -6,7 +6,7 @@ export const discover: typeof english = {
   allOfGreece: "Όλη η Ελλάδα",
   withinRadius: {
     phone: "{{radiusKm}} χλμ. γύρω σου",
-    home: "{{radiusKm}} χλμ. από τη βάση",
+    home: "Ακτίνα {{radiusKm}} χλμ.",
   },
   distance: "Απόσταση",
   anyDistance: "Απόσταση",
@@ -60,7 +60,7 @@ export const discover: typeof english = {
   },
   home: {
     title: "Η βάση σου",
-    set: "Ορισμός βάσης",
+    set: "Η βάση μου",
     notSet: "Δεν έχει οριστεί",
     hint: "Μαθαίνεις για νέα παιχνίδια έως 100 χλμ. από τη βάση σου, και από εκεί ψάχνουμε όταν η τοποθεσία είναι κλειστή. Στρογγυλεύεται στο 1 χλμ. περίπου και τη βλέπεις μόνο εσύ.",
     useLocation: "Εδώ που είμαι τώρα",
