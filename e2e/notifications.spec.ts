@@ -8,10 +8,11 @@ import {
 
 const createPendingRegistration = async () => {
   const [organizer, player] = await Promise.all([createAccount(), createAccount()]);
-  // Other tests publish events at the same time.
+  // Other tests publish events, and one may notify the player before the toggle is off.
   await sendRequest(player, "PATCH /me", { notifyEvents: false });
   const event = await publishEvent(organizer);
   const registration = await registerPlayer(player, event);
+  await sendRequest(player, "POST /me/notifications/read");
   return {
     player,
     event,
@@ -53,8 +54,9 @@ test("a tap on a notification closes the open sheet", async ({ page }) => {
 test("the list updates live, and all of it can be marked as read", async ({ page }) => {
   const { player, approveRegistration, cancelEvent } = await createPendingRegistration();
   const unreadMarks = page.getByRole("img", { name: "Unread" });
+  const listResponse = page.waitForResponse("**/me/notifications?limit=*");
   await openApp(page, player, "/notifications");
-  await expect(page.getByText("Nothing new yet")).toBeVisible();
+  await listResponse;
 
   await approveRegistration();
   await cancelEvent();
