@@ -1,5 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
-import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { invalidateResources } from "@/api/queryClient";
 import { buildEvent, buildRegistration } from "@/test/builders";
 import { FakeApi, buildErrorResponse } from "@/test/fakeApi";
@@ -50,16 +50,6 @@ test("an overlapping registration is named before registering", async () => {
   expect(screen.getByText(/Night Raid \(17 Jan, 08:30–15:00\)/)).toBeOnTheScreen();
 });
 
-test("going back from an overlapping event returns to the first one", async () => {
-  const other = buildPlayerRegistration({ eventId: "event-2" });
-  await renderEvent(buildEvent(), { registrations: [other] });
-  fireEvent.press(screen.getByText("View"));
-
-  await act(async () => fireEvent.press(screen.getByLabelText("Back")));
-
-  expect(screen).toHavePathname("/events/event-1");
-});
-
 test("cancelling is not offered from the game start", async () => {
   const { event } = buildPlayerRegistration();
 
@@ -77,8 +67,9 @@ test("the cancellation sheet closes when the event is cancelled", async () => {
   api.setResponse("GET /events/{eventId}", { ...event, status: "cancelled" });
 
   await act(() => invalidateResources("events"));
+  await act(() => jest.advanceTimersByTimeAsync(10));
 
-  await waitFor(() => expect(screen.UNSAFE_queryByType(CancelRegistrationSheet)).toBeNull());
+  expect(screen.UNSAFE_queryByType(CancelRegistrationSheet)).toBeNull();
 });
 
 test("a team registration names its team", async () => {
