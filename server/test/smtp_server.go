@@ -5,6 +5,7 @@ import (
 	"io"
 	"net"
 	netmail "net/mail"
+	"strings"
 	"sync/atomic"
 	"testing"
 
@@ -54,7 +55,14 @@ func (s smtpSession) Data(reader io.Reader) error {
 	return nil
 }
 
+// Rcpt refuses the reserved domain .invalid, quoting the address as real servers do.
+func (smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if strings.HasSuffix(recipient, ".invalid") {
+		return &smtp.SMTPError{Code: 550, Message: recipient + " is unknown"}
+	}
+	return nil
+}
+
 func (smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
-func (smtpSession) Rcpt(string, *smtp.RcptOptions) error { return nil }
 func (smtpSession) Reset()                               {}
 func (smtpSession) Logout() error                        { return nil }

@@ -2,8 +2,10 @@ package mail
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	netmail "net/mail"
+	"strings"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
@@ -64,5 +66,9 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	mimeMessage.ToMailAddress(&netmail.Address{Address: message.Recipient})
 	mimeMessage.Subject(message.Subject)
 	mimeMessage.SetBodyString(gomail.TypeTextPlain, message.Body)
-	return s.client.DialAndSendWithContext(ctx, mimeMessage)
+	if err := s.client.DialAndSendWithContext(ctx, mimeMessage); err != nil {
+		// An SMTP error can quote the address, which must stay out of the log.
+		return errors.New(strings.ReplaceAll(err.Error(), message.Recipient, "[recipient]"))
+	}
+	return nil
 }

@@ -12,15 +12,30 @@ import (
 	"enedra/server/test"
 )
 
-func sendSubject(t *testing.T, subject string) netmail.Header {
+func createSender(t *testing.T, server *test.SMTPServer) *mail.SMTPSender {
 	t.Helper()
-	server := test.StartSMTPServer(t)
 	sender, err := mail.NewSMTPSender(mail.SMTPConfig{
 		Host: "127.0.0.1", Port: server.Port, TLS: "none", From: "Enedra <no-reply@example.com>",
 	})
 	require.NoError(t, err)
-	require.NoError(t, sender.Send(t.Context(), mail.Message{Recipient: "nikos@example.com", Subject: subject}))
+	return sender
+}
+
+func sendSubject(t *testing.T, subject string) netmail.Header {
+	t.Helper()
+	server := test.StartSMTPServer(t)
+	message := mail.Message{Recipient: "nikos@example.com", Subject: subject}
+	require.NoError(t, createSender(t, server).Send(t.Context(), message))
 	return (<-server.Messages).Header
+}
+
+func TestErrorOmitsTheRecipient(t *testing.T) {
+	t.Parallel()
+
+	err := createSender(t, test.StartSMTPServer(t)).Send(t.Context(), mail.Message{Recipient: "nikos@example.invalid"})
+
+	require.ErrorContains(t, err, "[recipient] is unknown")
+	assert.NotContains(t, err.Error(), "nikos")
 }
 
 func TestGreekSubjectArrivesUnchanged(t *testing.T) {

@@ -120,9 +120,5 @@ func (s *Service) sendMail(ctx context.Context, tx *gorm.DB, mailID int64) error
 		return err
 	}
 	message := mail.Message{Recipient: outgoing.Recipient, Subject: outgoing.Subject, Body: outgoing.Body}
-	if err := s.mailSender.Send(ctx, message); err != nil {
-		// An SMTP error can quote the address, which must stay out of the log.
-		return errors.New(strings.ReplaceAll(err.Error(), message.Recipient, "[recipient]"))
-	}
-	return nil
+	return s.mailSender.Send(ctx, message)
 }
