@@ -53,6 +53,14 @@ export default defineConfig(
       "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/no-confusing-void-expression": ["error", { ignoreArrowShorthand: true }],
+      "no-restricted-properties": [
+        "error",
+        {
+          object: "router",
+          property: "push",
+          message: "A double tap opens two screens; use router.navigate.",
+        },
+      ],
       "@typescript-eslint/restrict-template-expressions": ["error", { allowNumber: true }],
     },
   },
@@ -68,7 +76,10 @@ export default defineConfig(
   {
     files: [...testFiles, "**/*.{js,mjs}"],
     extends: [typescript.configs.disableTypeChecked],
-    rules: { "@typescript-eslint/explicit-function-return-type": "off" },
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": "off",
+      "no-restricted-properties": "off",
+    },
   },
   {
     files: ["**/*.js"],

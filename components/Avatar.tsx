@@ -53,6 +53,7 @@ export const Avatar = ({
       {imageUri && (
         <Image
           source={imageUri}
+          recyclingKey={imageUri}
           accessibilityLabel=""
           onLoad={() => setLoadedUri(imageUri)}
           style={StyleSheet.absoluteFill}

@@ -104,6 +104,7 @@ export const QueryList = <Item extends { id: string }>({
       onEndReachedThreshold={2}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={{
         paddingHorizontal: spacing.lg,
         paddingTop: spacing.xs,

@@ -23,7 +23,7 @@ export interface QueryState<Data> {
   refetch: () => Promise<unknown>;
 }
 
-const openSignIn = (): void => router.push("/sign-in");
+const openSignIn = (): void => router.navigate("/sign-in");
 
 export const NotFoundState = (): ReactElement => {
   const { t } = useTranslation();

@@ -1,10 +1,12 @@
 import * as Haptics from "expo-haptics";
+import { router } from "expo-router";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement } from "react";
 import { AccessibilityInfo, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+import { hasErrorCode } from "@/models/errors";
 import { getErrorMessage } from "@/utils/errorMessage";
 import { Icon } from "./Icon";
 import { Pressable } from "./Pressable";
@@ -20,9 +22,13 @@ const showToast = (type: "success" | "error", message: string): void => {
 
 export const showSuccessToast = (message: string): void => showToast("success", message);
 
-/** Shows `error`, which is a thrown value or a translated message. */
-export const showErrorToast = (error: unknown): void =>
+/** Shows `error`, a thrown value or a translated message. An ended session also opens sign-in. */
+export const showErrorToast = (error: unknown): void => {
   showToast("error", typeof error === "string" ? error : getErrorMessage(error));
+  if (hasErrorCode(error, "unauthorized")) {
+    router.navigate("/sign-in");
+  }
+};
 
 const ToastMessage = ({
   type,

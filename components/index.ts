@@ -30,4 +30,5 @@ export * from "./Skeleton";
 export * from "./Text";
 export * from "./TextField";
 export * from "./Toast";
+export * from "./copyText";
 export * from "./theme";

@@ -23,7 +23,7 @@ export const AttendeeListLink = ({
       <ListRow
         icon={ListChecks}
         title={t("checkIn.scanner.playerList")}
-        onPress={() => router.push(`/events/${event.id}/check-ins`)}
+        onPress={() => router.navigate(`/events/${event.id}/check-ins`)}
       >
         <Row wrap gap="xs" style={{ columnGap: spacing.sm }}>
           <Text variant="caption">

@@ -5,8 +5,16 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useReissueBookingCode } from "@/api/attendeeLists";
 import type { Attendee, AttendeeListEvent } from "@/api/schema";
-import { Button, Card, MutationSheet, Row, Sheet, Text, showErrorToast } from "@/components";
-import { copyText } from "@/components/copyText";
+import {
+  Button,
+  Card,
+  MutationSheet,
+  Row,
+  Sheet,
+  Text,
+  copyText,
+  showErrorToast,
+} from "@/components";
 import { useDeviceServices } from "@/device/services";
 import { formatBookingCode } from "@/models/bookingCode";
 import { useFormatter } from "@/utils/formatter";

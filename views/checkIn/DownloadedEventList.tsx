@@ -28,7 +28,7 @@ export const DownloadedEventList = (): ReactElement | null => {
             leading={<IconCircle icon={ScanLine} />}
             title={event.title}
             subtitle={formatDateTime(event.arrivalAt)}
-            onPress={() => router.push(`/events/${event.id}/scanner`)}
+            onPress={() => router.navigate(`/events/${event.id}/scanner`)}
           >
             <Text variant="caption">
               {t("checkIn.scanner.listAge", { age: formatAge(event.downloadedAt, now) })}

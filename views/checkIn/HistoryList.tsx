@@ -95,7 +95,7 @@ const HistorySheet = ({ entry, onClose }: HistorySheetProps): ReactElement => {
 
   const openEvent = (): void => {
     onClose();
-    router.push(`/events/${entry.eventId}`);
+    router.navigate(`/events/${entry.eventId}`);
   };
 
   return (

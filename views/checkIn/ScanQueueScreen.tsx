@@ -36,7 +36,7 @@ const UploadErrorNotice = ({ error }: { error: Error }): ReactElement => {
         message={t("checkIn.queue.safeHint")}
       />
       {hasErrorCode(error, "unauthorized") && (
-        <Button title={t("checkIn.queue.signIn")} onPress={() => router.push("/sign-in")} />
+        <Button title={t("checkIn.queue.signIn")} onPress={() => router.navigate("/sign-in")} />
       )}
     </>
   );

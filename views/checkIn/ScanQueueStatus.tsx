@@ -25,7 +25,7 @@ export const ScanQueueStatus = (): ReactElement | null => {
     return null;
   }
   return (
-    <Pressable onPress={() => router.push("/scan-queue")}>
+    <Pressable onPress={() => router.navigate("/scan-queue")}>
       <Row wrap gap="xs" justify="center" style={{ minHeight: MIN_TOUCH_SIZE }}>
         {pendingScans.length > 0 && (
           <Badge

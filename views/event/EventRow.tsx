@@ -42,7 +42,7 @@ export const EventRow = ({
   event,
   subtitle = event.field.name,
   status = <EventAvailability event={event} />,
-  onPress = () => router.push(`/events/${event.id}`),
+  onPress = () => router.navigate(`/events/${event.id}`),
 }: EventRowProps): ReactElement => {
   const { formatFee, formatTimeRange } = useFormatter();
 

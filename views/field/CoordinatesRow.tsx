@@ -4,8 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, Platform } from "react-native";
 import type { FieldSummary } from "@/api/schema";
-import { Column, IconButton, ListRow, Row, showErrorToast, spacing } from "@/components";
-import { copyText } from "@/components/copyText";
+import { Column, IconButton, ListRow, Row, copyText, showErrorToast, spacing } from "@/components";
 import { formatCoordinates } from "@/utils/coordinates";
 
 /** Returns the link that shows the position of the field in the phone's own maps app. */

@@ -30,7 +30,7 @@ export const EventLocationSection = ({ event }: { event: Event }): ReactElement 
         ) : (
           <Pressable
             aria-label={t("field.openMap")}
-            onPress={() => router.push(`/fields/${event.fieldId}/map`)}
+            onPress={() => router.navigate(`/fields/${event.fieldId}/map`)}
           >
             {preview}
           </Pressable>
@@ -39,7 +39,7 @@ export const EventLocationSection = ({ event }: { event: Event }): ReactElement 
           icon={MapPin}
           title={event.field.name}
           subtitle={[event.field.region, ...layout.parts.map(({ name }) => name)].join(" · ")}
-          onPress={isFieldDeleted ? undefined : () => router.push(`/fields/${event.fieldId}`)}
+          onPress={isFieldDeleted ? undefined : () => router.navigate(`/fields/${event.fieldId}`)}
         />
         <CoordinatesRow field={event.field} />
       </ListGroup>

@@ -54,7 +54,7 @@ const FieldDetail = ({ field, query }: FieldDetailProps): ReactElement => {
         variant={variant}
         icon={Pencil}
         label={t("field.editor.editTitle")}
-        onPress={() => router.push(`/fields/${field.id}/edit`)}
+        onPress={() => router.navigate(`/fields/${field.id}/edit`)}
       />
     ) : null;
 

@@ -24,7 +24,7 @@ export const FieldMapHeader = ({ fieldId, layout, action }: FieldMapHeaderProps)
     <View style={styles.header}>
       <Pressable
         aria-label={t("field.openMap")}
-        onPress={() => router.push(`/fields/${fieldId}/map`)}
+        onPress={() => router.navigate(`/fields/${fieldId}/map`)}
       >
         <FieldMapPreview layout={layout} height={250} topInset={insets.top} />
         <View style={[styles.expandIcon, { backgroundColor: colors.surfaceRaised }]}>

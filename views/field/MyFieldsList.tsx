@@ -19,7 +19,7 @@ export const MyFieldsList = (): ReactElement => {
           icon={LandPlot}
           title={t("field.emptyTitle")}
           message={t("field.emptyMessage")}
-          action={{ title: t("organize.addField"), onPress: () => router.push("/fields/new") }}
+          action={{ title: t("organize.addField"), onPress: () => router.navigate("/fields/new") }}
         />
       }
       renderItem={(field) => (
@@ -27,7 +27,7 @@ export const MyFieldsList = (): ReactElement => {
           leading={<FieldThumbnail field={field} bookedParts={field.parts} />}
           title={field.name}
           subtitle={`${field.region} · ${t("field.partCount", { count: field.parts.length })}`}
-          onPress={() => router.push(`/fields/${field.id}`)}
+          onPress={() => router.navigate(`/fields/${field.id}`)}
         />
       )}
     />

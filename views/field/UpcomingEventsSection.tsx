@@ -71,7 +71,7 @@ export const UpcomingEventsSection = ({
   isOwner,
 }: UpcomingEventsSectionProps): ReactElement => {
   const { t } = useTranslation();
-  const openWizard = (): void => router.push({ pathname: "/events/new", params: { fieldId } });
+  const openWizard = (): void => router.navigate({ pathname: "/events/new", params: { fieldId } });
 
   return (
     <Section

@@ -17,7 +17,7 @@ import { Badge, Card, Icon, ListGroup, ListRow, Pressable, Row, Text, spacing } 
 import { useEventSharing } from "@/views/eventDetail/useEventSharing";
 
 const openTool = (event: Event, routeName: string): void =>
-  router.push(`/events/${event.id}/${routeName}`);
+  router.navigate(`/events/${event.id}/${routeName}`);
 
 interface QuickActionProps {
   icon: LucideIcon;

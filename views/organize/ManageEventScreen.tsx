@@ -33,7 +33,7 @@ const ScannerButton = ({ eventId }: { eventId: string }): ReactElement => {
       flex
       icon={ScanLine}
       title={t("organize.scanner")}
-      onPress={() => router.push(`/events/${eventId}/scanner`)}
+      onPress={() => router.navigate(`/events/${eventId}/scanner`)}
     />
   );
 };
@@ -47,7 +47,7 @@ const PrimaryAction = ({ event }: { event: Event }): ReactElement => {
         flex
         icon={Pencil}
         title={t("organize.editAndPublish")}
-        onPress={() => router.push(`/events/${event.id}/edit`)}
+        onPress={() => router.navigate(`/events/${event.id}/edit`)}
       />
     );
   }
@@ -59,7 +59,7 @@ const PrimaryAction = ({ event }: { event: Event }): ReactElement => {
       flex
       icon={CopyPlus}
       title={t("organize.duplicateToDate")}
-      onPress={() => router.push(`/events/${event.id}/duplicate`)}
+      onPress={() => router.navigate(`/events/${event.id}/duplicate`)}
     />
   );
 };
@@ -90,7 +90,7 @@ export const ManageEventScreen = ({ eventId }: { eventId: string }): ReactElemen
             <ScreenScrollView onRefresh={eventQuery.refetch}>
               <StaleDataNotice query={eventQuery} />
               <Pressable
-                onPress={() => router.push(`/events/${eventId}`)}
+                onPress={() => router.navigate(`/events/${eventId}`)}
                 style={{ overflow: "hidden", borderRadius: radii.group }}
               >
                 <EventBanner

@@ -116,7 +116,7 @@ export const ManagedEventList = ({
           subtitle={formatEventLocation(event)}
           status={<ManagedEventStatus event={event} group={group} />}
           onPress={() =>
-            router.push(`/events/${event.id}/${group === "staff" ? "scanner" : "manage"}`)
+            router.navigate(`/events/${event.id}/${group === "staff" ? "scanner" : "manage"}`)
           }
         />
       )}

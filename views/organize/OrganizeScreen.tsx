@@ -16,11 +16,11 @@ export const OrganizeScreen = (): ReactElement => {
 
   const newEventAction = {
     title: t("organize.newEvent"),
-    onPress: () => router.push("/events/new"),
+    onPress: () => router.navigate("/events/new"),
   };
   const addFieldAction = {
     title: t("organize.addField"),
-    onPress: () => router.push("/fields/new"),
+    onPress: () => router.navigate("/fields/new"),
   };
   const action = segment === "events" && hasField ? newEventAction : addFieldAction;
 

@@ -97,3 +97,17 @@ test("a new password of 37 Greek letters names its length", async () => {
 
   expect(await screen.findByText(/too long: 74 bytes, and the limit is 72/)).toBeOnTheScreen();
 });
+
+test("a write refused for an ended session opens sign-in with the email filled in", async () => {
+  const api = new FakeApi()
+    .setResponse("GET /events/{eventId}", buildEvent())
+    .setResponse(
+      "POST /events/{eventId}/registrations",
+      buildErrorResponse(401, "unauthorized", "Sign in again."),
+    );
+  await renderApp("/events/event-1", { api });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Register", disabled: false }));
+
+  expect(await screen.findByLabelText("Email")).toHaveDisplayValue("nikos@example.com");
+});

@@ -1,20 +1,10 @@
-import { setStringAsync } from "expo-clipboard";
 import { useFocusEffect } from "expo-router";
 import Copy from "lucide-react-native/icons/copy";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
-import {
-  Column,
-  Icon,
-  MIN_TOUCH_SIZE,
-  Pressable,
-  Text,
-  showErrorToast,
-  showSuccessToast,
-  spacing,
-} from "@/components";
+import { Column, Icon, MIN_TOUCH_SIZE, Pressable, Text, copyText, spacing } from "@/components";
 import { useDeviceServices } from "@/device/services";
 import { buildTicketPayload, formatBookingCode } from "@/models/bookingCode";
 
@@ -35,10 +25,6 @@ export const TicketCode = ({ registrationId, bookingCode }: TicketCodeProps): Re
 
   useFocusEffect(keepScreenBright);
 
-  const handleCopy = (): void => {
-    setStringAsync(bookingCode).then(() => showSuccessToast(t("common.copied")), showErrorToast);
-  };
-
   return (
     <Column
       align="center"
@@ -56,7 +42,7 @@ export const TicketCode = ({ registrationId, bookingCode }: TicketCodeProps): Re
       </View>
       <Pressable
         aria-label={t("tickets.copyCode", { code: Array.from(bookingCode).join(" ") })}
-        onPress={handleCopy}
+        onPress={() => copyText(bookingCode)}
         style={styles.bookingCode}
       >
         <Text variant="cardTitle" numberOfLines={1} adjustsFontSizeToFit style={styles.codeText}>

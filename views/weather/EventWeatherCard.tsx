@@ -47,7 +47,7 @@ export const EventWeatherCard = ({ event }: { event: Event }): ReactElement | nu
   }
   return (
     <Card flex>
-      <Pressable onPress={() => router.push(`/fields/${event.fieldId}`)} style={styles.content}>
+      <Pressable onPress={() => router.navigate(`/fields/${event.fieldId}`)} style={styles.content}>
         <Text variant="caption">{t("weather.gameDay")}</Text>
         {weather.status === "loading" && <SkeletonBlock height={46} />}
         {weather.status === "unavailable" && (

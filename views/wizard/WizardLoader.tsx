@@ -47,7 +47,10 @@ export const OwnedFieldsLoader = ({ title, children }: OwnedFieldsLoaderProps): 
             icon={Flag}
             title={t("wizard.noFieldTitle")}
             message={t("wizard.noFieldMessage")}
-            action={{ title: t("organize.addField"), onPress: () => router.push("/fields/new") }}
+            action={{
+              title: t("organize.addField"),
+              onPress: () => router.navigate("/fields/new"),
+            }}
           />
         )}
       </QueryView>
