@@ -9,6 +9,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 
 	"enedra/server/internal/app"
@@ -20,7 +21,13 @@ import (
 	"enedra/server/internal/weather"
 )
 
+// The live heap is small, so at Go's default of 100 the collector runs every few dozen list requests.
+const gcPercent = 200
+
 func main() {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(gcPercent)
+	}
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
 	if err := runServer(logger); err != nil {
 		logger.Error("server stopped", "error", err)

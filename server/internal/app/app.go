@@ -5,7 +5,6 @@ import (
 	"context"
 	"log/slog"
 	"net"
-	"runtime/debug"
 	"slices"
 	"time"
 
@@ -31,11 +30,7 @@ import (
 	"enedra/server/internal/weather"
 )
 
-const (
-	shutdownTimeout = 15 * time.Second
-	// The live heap is small, so at Go's default of 100 the collector runs every few dozen list requests.
-	gcPercent = 200
-)
+const shutdownTimeout = 15 * time.Second
 
 // Dependencies holds what differs between production, development and tests.
 type Dependencies struct {
@@ -94,7 +89,6 @@ func New(dependencies Dependencies) (*App, error) {
 // Run serves listener and runs the jobs and workers until ctx is cancelled. It then closes the
 // sockets and waits for open requests.
 func (a *App) Run(ctx context.Context, listener net.Listener) error {
-	debug.SetGCPercent(gcPercent)
 	router := a.dependencies.Router
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return router.Listener(listener, fiber.ListenConfig{DisableStartupMessage: true}) })
