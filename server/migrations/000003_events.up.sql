@@ -31,8 +31,9 @@ CREATE TABLE events (
 );
 CREATE INDEX ON events (organizer_id, start_at, id);
 CREATE INDEX ON events (field_id);
-CREATE INDEX events_published_by_field ON events (field_id, start_at, id) WHERE status = 'published';
 -- Discover applies all its filters without reading the table.
+CREATE INDEX events_published_by_field ON events (field_id, start_at, id) INCLUDE (arrival_at, end_at)
+    WHERE status = 'published';
 CREATE INDEX events_published_by_start ON events (start_at, id) INCLUDE (field_id, arrival_at, end_at)
     WHERE status = 'published';
 

@@ -1,3 +1,6 @@
+-- pg_trgm is a trusted extension: the owner of the database can create it.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
 CREATE TABLE teams (
     id            uuid PRIMARY KEY,
     name          text NOT NULL CHECK (char_length(name) BETWEEN 3 AND 40),
@@ -11,6 +14,7 @@ CREATE TABLE teams (
     CHECK (captain_id IS NOT NULL OR archived_at IS NOT NULL)
 );
 CREATE INDEX ON teams (captain_id);
+CREATE INDEX ON teams USING gin (search_name gin_trgm_ops);
 CREATE INDEX ON teams (created_at, id) WHERE archived_at IS NULL;
 -- Deleting an image looks up the rows that refer to it.
 CREATE INDEX ON teams (logo_image_id) WHERE logo_image_id IS NOT NULL;

@@ -43,18 +43,23 @@ func (s *Service) DiscoverEvents(
 	ctx context.Context, viewer model.User, filter DiscoverFilter, page pagination.Request,
 ) (pagination.Page[Summary], error) {
 	db := s.db.WithContext(ctx)
-	return s.listSummaryPage(db, viewer, s.selectOpenEvents(db, filter), soonestFirst, page)
+	query := s.selectOpenEvents(db, filter)
+	if filter.Center != nil {
+		// EXISTS skips the scan of events when no field is nearby. With IS TRUE, PostgreSQL hashes the
+		// nearby fields once and does not join a field to each event.
+		nearbyFieldIDs := selectNearbyFields(db, filter).Select("id")
+		query = query.Where("EXISTS (?) AND field_id IN (?) IS TRUE", nearbyFieldIDs, nearbyFieldIDs)
+	}
+	return s.listSummaryPage(db, viewer, query, soonestFirst, page)
 }
 
 // DiscoverFields returns the fields of the events on every page of DiscoverEvents, by name.
 func (s *Service) DiscoverFields(ctx context.Context, filter DiscoverFilter) ([]DiscoverField, error) {
 	db := s.db.WithContext(ctx)
-	countsQuery := s.selectOpenEvents(db, filter).Select("field_id, count(*) AS event_count").Group("field_id")
+	countQuery := s.selectOpenEvents(db, filter).Select("count(*) AS event_count").Where("field_id = fields.id")
 	var fields []DiscoverField
-	err := db.Raw(`
-		SELECT id, name, region, lat, lng, event_count
-		FROM (?) AS counts JOIN fields ON fields.id = field_id
-		ORDER BY name, id`, countsQuery).Find(&fields).Error
+	err := selectNearbyFields(db, filter).Select("id, name, region, lat, lng, event_count").
+		Joins("JOIN LATERAL (?) AS counts ON event_count > 0", countQuery).Order("name, id").Find(&fields).Error
 	return fields, err
 }
 
@@ -72,10 +77,13 @@ func (s *Service) selectOpenEvents(db *gorm.DB, filter DiscoverFilter) *gorm.DB 
 	if filter.FieldID != nil {
 		query = query.Where("field_id = ?", *filter.FieldID)
 	}
+	return query
+}
+
+func selectNearbyFields(db *gorm.DB, filter DiscoverFilter) *gorm.DB {
+	query := db.Table("fields")
 	if center := filter.Center; center != nil {
-		// With IS TRUE, PostgreSQL hashes the nearby fields once and does not join a field to each event.
-		query = query.Where("field_id IN (SELECT id FROM fields WHERE calculate_distance_km(lat, lng, ?, ?) <= ?) IS TRUE",
-			center.Lat, center.Lng, filter.RadiusKm)
+		query = query.Where("calculate_distance_km(lat, lng, ?, ?) <= ?", center.Lat, center.Lng, filter.RadiusKm)
 	}
 	return query
 }

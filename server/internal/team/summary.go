@@ -50,16 +50,22 @@ const summaryColumnsSQL = `
 		WHERE team_id = teams.id AND status = 'pending' AND viewer_members.role = 'captain'
 	) AS join_request_count`
 
+var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
+
 // SearchTeams returns, newest first, the teams whose name contains every word of searchText.
 func (s *Service) SearchTeams(
 	ctx context.Context, viewer model.User, searchText string, page pagination.Request,
 ) (pagination.Page[Summary], error) {
-	query := selectSummaries(s.db.WithContext(ctx), viewer)
+	db := s.db.WithContext(ctx)
+	matchingIDs := db.Table("teams").Select("id").Where("archived_at IS NULL")
 	for word := range strings.FieldsSeq(searchText) {
 		// The subquery normalizes word once, not once per team.
-		query = query.Where("strpos(teams.search_name, (SELECT normalize_search_text(?))) > 0", word)
+		pattern := "%" + likeEscaper.Replace(word) + "%"
+		matchingIDs = matchingIDs.Where("search_name LIKE (SELECT normalize_search_text(?))", pattern)
 	}
-	return listSummaryPage(query, page)
+	// The joins of a Summary run for one page only.
+	pageIDs := page.OrderDescending("created_at", "id")(matchingIDs)
+	return listSummaryPage(selectSummaries(db, viewer).Where("teams.id IN (?)", pageIDs), page)
 }
 
 // ListUserTeams returns, newest first, the teams that user is in, is invited to or asked to join.
