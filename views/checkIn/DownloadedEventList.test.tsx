@@ -7,7 +7,7 @@ import { buildAttendeeList } from "@/test/checkInBuilders";
 import { DownloadedEventList } from "./DownloadedEventList";
 
 test("a downloaded event links to its scanner without a query client", async () => {
-  const pushRoute = jest.spyOn(router, "push").mockImplementation();
+  const navigateToRoute = jest.spyOn(router, "navigate").mockImplementation();
   const event = { ...buildAttendeeList().event, downloadedAt: Date.now(), checkInRevision: 0 };
   useSessionStore.setState({ user: buildUser() });
   await downloadedEventStore.saveRecords("user-1", [event]);
@@ -15,5 +15,5 @@ test("a downloaded event links to its scanner without a query client", async () 
 
   fireEvent.press(screen.getByText("Operation Pine Ridge"));
 
-  expect(pushRoute).toHaveBeenCalledWith("/events/event-1/scanner");
+  expect(navigateToRoute).toHaveBeenCalledWith("/events/event-1/scanner");
 });
