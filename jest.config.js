@@ -24,6 +24,8 @@ const createProject = (platform, testMatch) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: "100%",
   projects: [
     createProject("ios", ["**/*.test.{ts,tsx}"]),
     // Only screens and phone adapters depend on the platform.
