@@ -4,7 +4,7 @@ import {
   useInfiniteQuery,
   useQuery,
 } from "@tanstack/react-query";
-import type { DiscoverParams } from "@/models/discoverFilters";
+import { type DiscoverParams, isInSearchArea } from "@/models/discoverFilters";
 import { sendRequest } from "./client";
 import { cursorPagination, flattenPages, queryClient } from "./queryClient";
 import type { DiscoverField, EventSummary } from "./schema";
@@ -26,7 +26,7 @@ export const refetchDiscoverQueries = async (): Promise<void> => {
 
 export const useDiscoverEvents = (params: DiscoverParams): UseInfiniteQueryResult<EventSummary[]> =>
   useInfiniteQuery({
-    queryKey: [...DISCOVER_KEY, "list", omitPosition(params)],
+    queryKey: [...DISCOVER_KEY, omitPosition(params)],
     queryFn: ({ pageParam: cursor }) =>
       sendRequest((client) =>
         client.GET("/events", { params: { query: { ...params, cursor, limit: 20 } } }),
@@ -35,10 +35,12 @@ export const useDiscoverEvents = (params: DiscoverParams): UseInfiniteQueryResul
     select: flattenPages,
   });
 
-export const useDiscoverFields = (params: DiscoverParams): UseQueryResult<DiscoverField[]> =>
-  useQuery({
-    queryKey: [...DISCOVER_KEY, "fields", omitPosition(params)],
-    queryFn: () =>
-      sendRequest((client) => client.GET("/discover/fields", { params: { query: params } })),
-    select: (list) => list.items,
+/** Requests the fields of all of Greece, so another radius or position needs no request. */
+export const useDiscoverFields = (params: DiscoverParams): UseQueryResult<DiscoverField[]> => {
+  const query = { startDate: params.startDate, endDate: params.endDate };
+  return useQuery({
+    queryKey: ["events", "discoverFields", query],
+    queryFn: () => sendRequest((client) => client.GET("/discover/fields", { params: { query } })),
+    select: (list) => list.items.filter((field) => isInSearchArea(field, params)),
   });
+};

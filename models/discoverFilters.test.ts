@@ -1,4 +1,9 @@
-import { buildDiscoverParams, dropExpiredDate, getDateRange } from "./discoverFilters";
+import {
+  buildDiscoverParams,
+  dropExpiredDate,
+  getDateRange,
+  isInSearchArea,
+} from "./discoverFilters";
 
 test.each([
   ["thisWeekend", "2027-01-04", "2027-01-09", "2027-01-10"],
@@ -21,4 +26,14 @@ test("a selected field replaces the radius", () => {
   const params = buildDiscoverParams(filters, { lat: 38, lng: 23.7 }, "2027-01-09");
 
   expect(params).toEqual({ fieldId: "field-1" });
+});
+
+test.each([
+  ["99 km away", { lat: 38.89 }, { lat: 38, lng: 23.7, radiusKm: 100 }, true],
+  ["101 km away", { lat: 38.91 }, { lat: 38, lng: 23.7, radiusKm: 100 }, false],
+  ["anywhere without a radius", { lat: 41 }, {}, true],
+  ["that is selected", { id: "field-1" }, { fieldId: "field-1" }, true],
+  ["beside the selected one", { id: "field-2" }, { fieldId: "field-1" }, false],
+])("the search area decides on a field %s", (_description, field, params, expected) => {
+  expect(isInSearchArea({ lng: 23.7, ...field }, params)).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import type { DiscoverField, operations } from "@/api/schema";
 import { addDays } from "@/utils/athensTime";
-import type { Position } from "./position";
+import { type Position, calculateDistanceKm } from "./position";
 
 export const DATE_PRESETS = ["thisWeekend", "nextWeekend"] as const;
 
@@ -14,7 +14,10 @@ export interface DiscoverFilters {
   field: Pick<DiscoverField, "id" | "name" | "lat" | "lng"> | null;
 }
 
-export type DiscoverParams = NonNullable<operations["listDiscoverFields"]["parameters"]["query"]>;
+export type DiscoverParams = Omit<
+  NonNullable<operations["listEvents"]["parameters"]["query"]>,
+  "cursor" | "limit"
+>;
 
 /** Returns null in place of a date before `today`, which no open event could match. */
 export const dropExpiredDate = (dateFilter: DateFilter | null, today: string): DateFilter | null =>
@@ -53,4 +56,18 @@ export const buildDiscoverParams = (
     return { ...dateRange, lat: position.lat, lng: position.lng, radiusKm };
   }
   return { ...dateRange };
+};
+
+/** Reports whether `field` is the selected field of `params`, or is within its radius. */
+export const isInSearchArea = (
+  field: DiscoverField,
+  { fieldId, lat, lng, radiusKm }: DiscoverParams,
+): boolean => {
+  if (fieldId) {
+    return field.id === fieldId;
+  }
+  if (lat === undefined || lng === undefined || radiusKm === undefined) {
+    return true;
+  }
+  return calculateDistanceKm({ lat, lng }, field) <= radiusKm;
 };

@@ -339,18 +339,10 @@ paths:
   /discover/fields:
     get:
       operationId: listDiscoverFields
-      summary: List the fields of the events that `GET /events` returns for the same filter
+      summary: List every field that has an open event on the given dates
       parameters:
-        - { name: lat, in: query, schema: { $ref: "#/components/schemas/Latitude" } }
-        - { name: lng, in: query, schema: { $ref: "#/components/schemas/Longitude" } }
-        - {
-            name: radiusKm,
-            in: query,
-            schema: { type: number, format: double, minimum: 1, maximum: 20000 },
-          }
         - { name: startDate, in: query, schema: { type: string, format: date } }
         - { name: endDate, in: query, schema: { type: string, format: date } }
-        - { name: fieldId, in: query, schema: { type: string, format: uuid } }
       responses:
         "200":
           description: Every matching field, by name. The list has no pages, because the map clusters all of it.
@@ -1521,12 +1513,15 @@ components:
         region: { type: string }
         lat: { $ref: "#/components/schemas/Latitude" }
         lng: { $ref: "#/components/schemas/Longitude" }
-        eventCount: { type: integer, minimum: 1, description: The events that match the filter. }
+        eventCount: { type: integer, minimum: 1, description: The open events on those dates. }
     DiscoverFieldList:
       type: object
       required: [items]
       properties:
-        items: { type: array, items: { $ref: "#/components/schemas/DiscoverField" } }
+        items:
+          type: array
+          x-go-type: json.RawMessage
+          items: { $ref: "#/components/schemas/DiscoverField" }
 
     RegistrationStatus: { type: string, enum: [pending, approved, rejected, cancelled, checked_in] }
     RegistrationStatusChange:

@@ -163,6 +163,18 @@ describe("list", () => {
 });
 
 describe("map", () => {
+  test("a wider radius shows more pins without another request", async () => {
+    setDiscoverFilters({ radiusKm: 50 });
+    const { api } = await renderDiscover({ api: createApi([ridge]), user: userWithHome });
+    await pressLabel("Map");
+    await screen.findByText("No open events near you");
+
+    await act(async () => setDiscoverFilters({ radiusKm: 100 }));
+
+    expect(screen.getByLabelText("Ridge, 1 game")).toBeOnTheScreen();
+    expect(api.listRequests("GET /discover/fields")).toHaveLength(1);
+  });
+
   test("a press on a cluster zooms to its fields", async () => {
     const { services } = await renderDiscover();
     await pressLabel("Map");

@@ -20,13 +20,16 @@ type Service struct {
 	clock         clock.Clock
 	publisher     *realtime.Publisher
 	registrations *registration.Service
+	fieldLists    *fieldListCache
 }
 
 // NewService returns a Service.
 func NewService(
 	db *gorm.DB, clock clock.Clock, publisher *realtime.Publisher, registrations *registration.Service,
 ) *Service {
-	return &Service{db: db, clock: clock, publisher: publisher, registrations: registrations}
+	return &Service{
+		db: db, clock: clock, publisher: publisher, registrations: registrations, fieldLists: newFieldListCache(),
+	}
 }
 
 // ListJobs returns the scheduled work of this package.

@@ -3,6 +3,8 @@ package httpapi
 import (
 	"context"
 
+	"github.com/oapi-codegen/runtime/types"
+
 	"enedra/server/api"
 	"enedra/server/internal/event"
 )
@@ -10,23 +12,13 @@ import (
 func (h *Handlers) ListDiscoverFields(
 	ctx context.Context, request api.ListDiscoverFieldsRequestObject,
 ) (api.ListDiscoverFieldsResponseObject, error) {
-	params := request.Params
-	filter, err := convertDiscoverFilter(api.ListEventsParams{
-		Lat: params.Lat, Lng: params.Lng, RadiusKm: params.RadiusKm,
-		StartDate: params.StartDate, EndDate: params.EndDate, FieldID: params.FieldID,
-	})
+	fieldList, err := h.Events.DiscoverFields(ctx, convertDateRange(request.Params.StartDate, request.Params.EndDate))
 	if err != nil {
 		return nil, err
 	}
-	fields, err := h.Events.DiscoverFields(ctx, filter)
-	if err != nil {
-		return nil, err
-	}
-	return api.ListDiscoverFields200JSONResponse{Items: convertSlice(fields, convertDiscoverField)}, nil
+	return api.ListDiscoverFields200JSONResponse{Items: fieldList}, nil
 }
 
-func convertDiscoverField(field event.DiscoverField) api.DiscoverField {
-	return api.DiscoverField{
-		ID: field.ID, Name: field.Name, Region: field.Region, Lat: field.Lat, Lng: field.Lng, EventCount: field.EventCount,
-	}
+func convertDateRange(startDate, endDate *types.Date) event.DateRange {
+	return event.DateRange{StartDate: convertDate(startDate), EndDate: convertDate(endDate)}
 }

@@ -67,10 +67,9 @@ func convertDiscoverFilter(params api.ListEventsParams) (event.DiscoverFilter, e
 		return event.DiscoverFilter{}, apperror.New(apperror.InvalidInput, "lat and lng must be set together")
 	}
 	filter := event.DiscoverFilter{
-		RadiusKm:  lo.FromPtrOr(params.RadiusKm, event.DefaultRadiusKm),
-		StartDate: convertDate(params.StartDate),
-		EndDate:   convertDate(params.EndDate),
-		FieldID:   params.FieldID,
+		RadiusKm: lo.FromPtrOr(params.RadiusKm, event.DefaultRadiusKm),
+		Dates:    convertDateRange(params.StartDate, params.EndDate),
+		FieldID:  params.FieldID,
 	}
 	if params.Lat != nil {
 		filter.Center = &model.Position{Lat: *params.Lat, Lng: *params.Lng}
