@@ -35,17 +35,25 @@ type CreateResult struct {
 
 // RegisterPlayer registers user for eventID, or returns the registration that user already has.
 func (s *Service) RegisterPlayer(ctx context.Context, user model.User, eventID uuid.UUID) (Detail, error) {
-	err := s.RunWithEventLock(ctx, eventID, func(lock *EventLock) error {
-		if err := RequireOpen(lock.Event, user.ID, lock.Now); err != nil {
-			return err
-		}
-		_, err := lock.CreateRegistrations([]Applicant{{Email: user.Email, UserID: &user.ID}})
-		return err
-	})
-	if err != nil {
+	if err := s.playerBatcher.SubmitItem(ctx, eventID, user); err != nil {
 		return Detail{}, err
 	}
 	return findPlayerDetail(s.db.WithContext(ctx), user, eventID)
+}
+
+// registerPlayers is the transaction that the concurrent requests of users for eventID share.
+func (s *Service) registerPlayers(ctx context.Context, eventID uuid.UUID, users []model.User) error {
+	return s.RunWithEventLock(ctx, eventID, func(lock *EventLock) error {
+		var applicants []Applicant
+		for _, user := range lo.UniqBy(users, func(user model.User) uuid.UUID { return user.ID }) {
+			if err := RequireOpen(lock.Event, user.ID, lock.Now); err != nil {
+				return err
+			}
+			applicants = append(applicants, Applicant{Email: user.Email, UserID: &user.ID})
+		}
+		_, err := lock.CreateRegistrations(applicants)
+		return err
+	})
 }
 
 // CreateRegistrations registers applicants in their order. In auto mode they are approved while

@@ -8,10 +8,14 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"enedra/server/internal/batch"
 	"enedra/server/internal/clock"
 	"enedra/server/internal/model"
 	"enedra/server/internal/realtime"
 )
+
+// Every batch size has its own prepared statements, which each database connection keeps in memory.
+const maxPlayerBatchSize = 25
 
 // Service implements the registration operations.
 type Service struct {
@@ -19,11 +23,15 @@ type Service struct {
 	clock     clock.Clock
 	publisher *realtime.Publisher
 	logger    *slog.Logger
+	// playerBatcher keeps a burst of registrations for one event on one database connection.
+	playerBatcher *batch.Batcher[uuid.UUID, model.User]
 }
 
 // NewService returns a Service.
 func NewService(db *gorm.DB, clock clock.Clock, publisher *realtime.Publisher, logger *slog.Logger) *Service {
-	return &Service{db: db, clock: clock, publisher: publisher, logger: logger}
+	service := &Service{db: db, clock: clock, publisher: publisher, logger: logger}
+	service.playerBatcher = batch.NewBatcher(maxPlayerBatchSize, service.registerPlayers)
+	return service
 }
 
 // RunWithEventLock calls change in a transaction that holds the lock of eventID, then publishes
