@@ -64,7 +64,8 @@ const selectSummariesSQL = `
 // listSummaries returns a Summary, as viewer sees it, for each row of eventsQuery.
 func (s *Service) listSummaries(db *gorm.DB, viewer model.User, eventsQuery *gorm.DB, order sortOrder) ([]Summary, error) {
 	var summaries []Summary
-	err := db.Raw(selectSummariesSQL+string(order), eventsQuery.Select("events.id"), viewer.Email).Find(&summaries).Error
+	err := db.Raw(selectSummariesSQL+string(order), registration.JoinedEventID, eventsQuery.Select("events.id"), viewer.Email).
+		Find(&summaries).Error
 	now := s.clock.Now()
 	for index := range summaries {
 		summaries[index].Status = summaries[index].GetStatusAt(now)

@@ -69,7 +69,7 @@ func (s *Service) DecideRegistrations(
 		return DecisionResult{}, err
 	}
 	failedIDs := lo.Map(result.Failed, func(failure FailedDecision, _ int) uuid.UUID { return failure.RegistrationID })
-	result.Updated, err = ListDetails(s.db.WithContext(ctx), lo.Without(decision.RegistrationIDs, failedIDs...))
+	result.Updated, err = ListDetails(s.db.WithContext(ctx), eventID, lo.Without(decision.RegistrationIDs, failedIDs...))
 	return result, err
 }
 

@@ -21,7 +21,6 @@ const (
 	csvSeparator = ';'
 )
 
-// exportColumnsSQL omits the waitlist position, whose cost for all rows is quadratic.
 const exportColumnsSQL = "registrations.*, users.display_name, teams.name AS team_name," + listItemColumnsSQL
 
 var csvColumnNames = []string{
@@ -42,7 +41,8 @@ func (s *Service) ExportRegistrations(
 		return nil, err
 	}
 	var items []ListItem
-	err := queryEventRegistrations(db, eventID).Select(exportColumnsSQL).Order(listOrderSQL).Find(&items).Error
+	err := selectNumberedRegistrations(db, eventID).Joins(detailJoinsSQL).
+		Select(exportColumnsSQL).Order(listOrderSQL).Find(&items).Error
 	if err != nil {
 		return nil, err
 	}

@@ -16,7 +16,7 @@ const minCodeSearchLength = 4
 const searchSQL = `(
 	NOT EXISTS (
 		SELECT FROM unnest(string_to_array(normalize_search_text(@search), ' ')) AS word
-		WHERE strpos(normalize_search_text(concat_ws(' ', users.display_name, teams.name)), word) = 0
+		WHERE strpos(concat_ws(' ', users.search_name, teams.search_name), word) = 0
 	)
 	OR starts_with(registrations.email, lower(@search))
 	OR (@isCode AND strpos(registrations.booking_code, @code) > 0)
@@ -36,7 +36,7 @@ type Filter struct {
 	Search string
 }
 
-// applyConditions is a GORM scope for queryEventRegistrations.
+// applyConditions narrows a query of registrations that has nameJoinsSQL.
 func (f Filter) applyConditions(query *gorm.DB) *gorm.DB {
 	if f.Status != nil {
 		query = query.Where("registrations.status = ?", *f.Status)

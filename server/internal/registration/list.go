@@ -79,7 +79,7 @@ func (s *Service) ListRegistrations(
 }
 
 // ListDecidableRegistrations returns to the organizer userID every match of filter that a Decision
-// can change, oldest first.
+// can change, oldest first, with only its ID, TeamID, Status and CreatedAt.
 func (s *Service) ListDecidableRegistrations(
 	ctx context.Context, userID, eventID uuid.UUID, filter Filter,
 ) ([]model.Registration, error) {
@@ -88,21 +88,25 @@ func (s *Service) ListDecidableRegistrations(
 		return nil, err
 	}
 	var registrations []model.Registration
-	err := queryEventRegistrations(db, eventID).Select("registrations.*").Scopes(filter.applyConditions).
+	err := selectMatches(db, eventID, filter).Select("registrations.id, team_id, status, registrations.created_at").
 		Where("registrations.status IN ('pending', 'approved', 'rejected')").
 		Order("queue_number").Find(&registrations).Error
 	return registrations, err
 }
 
-// queryEventRegistrations returns a query of the registrations of eventID with detailJoinsSQL.
-func queryEventRegistrations(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
-	return db.Table(numberedRegistrationsSQL, int64(math.MaxInt64), eventID).Joins(detailJoinsSQL)
+// selectMatches selects the registrations of eventID that match filter.
+func selectMatches(db *gorm.DB, eventID uuid.UUID, filter Filter) *gorm.DB {
+	return filter.applyConditions(db.Table("registrations").Joins(nameJoinsSQL).Where("event_id = ?", eventID))
+}
+
+// selectNumberedRegistrations selects the registrations of eventID with the columns of listOrderSQL.
+func selectNumberedRegistrations(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return db.Table(numberedRegistrationsSQL, int64(math.MaxInt64), eventID)
 }
 
 func findListPage(db *gorm.DB, eventID uuid.UUID, request ListRequest) (pagination.Page[ListItem], error) {
 	var page pagination.Page[ListItem]
-	query := queryEventRegistrations(db, eventID).Select(detailColumnsSQL + "," + listItemColumnsSQL).
-		Scopes(request.applyConditions).Order(listOrderSQL)
+	query := request.applyConditions(selectNumberedRegistrations(db, eventID).Joins(nameJoinsSQL))
 	if request.Cursor != nil {
 		var groupNumber, queueNumber int64
 		if _, err := fmt.Sscanf(*request.Cursor, cursorFormat, &groupNumber, &queueNumber); err != nil {
@@ -110,7 +114,10 @@ func findListPage(db *gorm.DB, eventID uuid.UUID, request ListRequest) (paginati
 		}
 		query = query.Where("("+listOrderSQL+") > (?, ?)", groupNumber, queueNumber)
 	}
-	err := query.Limit(request.PageSize + 1).Find(&page.Items).Error
+	// The details are joined to one page only.
+	pageQuery := query.Select("registrations.id, group_number").Order(listOrderSQL).Limit(request.PageSize + 1)
+	err := db.Table("(?) AS page", pageQuery).Joins("JOIN registrations USING (id)").Joins(detailJoinsSQL).
+		Select("group_number,"+detailColumnsSQL+","+listItemColumnsSQL, eventID).Order(listOrderSQL).Find(&page.Items).Error
 	if len(page.Items) > request.PageSize {
 		page.Items = page.Items[:request.PageSize]
 		lastItem := page.Items[request.PageSize-1]
@@ -125,7 +132,7 @@ func countByStatus(db *gorm.DB, eventID uuid.UUID, search string) (map[model.Reg
 		Count  int
 	}
 	var rows []statusCount
-	err := queryEventRegistrations(db, eventID).Select("registrations.status, count(*)").
-		Scopes(Filter{Search: search}.applyConditions).Group("registrations.status").Find(&rows).Error
+	err := selectMatches(db, eventID, Filter{Search: search}).Select("registrations.status, count(*)").
+		Group("registrations.status").Find(&rows).Error
 	return lo.SliceToMap(rows, func(row statusCount) (model.RegistrationStatus, int) { return row.Status, row.Count }), err
 }

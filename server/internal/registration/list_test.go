@@ -149,6 +149,19 @@ func TestReferencesCoverDecidableRegistrationsOldestFirst(t *testing.T) {
 	assert.Equal(t, collectRegistrationIDs(players[0], players[3]), referenceIDs)
 }
 
+func TestReferenceHasTheTeamStatusAndTimeOfItsRegistration(t *testing.T) {
+	t.Parallel()
+	server, event := startWithEvent(t, test.EventOptions{})
+	player := server.RegisterPlayer(t, event)
+	storeTeam(t, server, "Attica Wolves", player)
+
+	response := server.Organizer.Get(t, test.BuildEventPath(event, "/registration-references"))
+
+	assert.Equal(t, []api.RegistrationReference{
+		{ID: player.Registration.ID, TeamID: player.GetRegistration(t).TeamID, Status: "pending", CreatedAt: test.StartTime},
+	}, test.Decode[api.RegistrationReferenceList](t, response, http.StatusOK).Items)
+}
+
 func TestOrganizerReadsAreForbiddenToPlayer(t *testing.T) {
 	t.Parallel()
 	server, event := startWithEvent(t, test.EventOptions{})

@@ -1,15 +1,22 @@
 package registration
 
-import "enedra/server/internal/model"
+import (
+	"gorm.io/gorm"
+
+	"enedra/server/internal/model"
+)
 
 // WaitlistPositionSQL is the 1-based position of the row "registrations" in the waitlist of the row
-// "events". It is NULL unless the registration is pending in auto mode.
+// "events", found by binary search. It is NULL unless the registration is pending in auto mode.
+// It takes the id of the event, whose waitlist is then read once for all rows, or JoinedEventID.
 const WaitlistPositionSQL = `
-	CASE WHEN registrations.status = 'pending' AND events.approval_mode = 'auto' THEN (
-		SELECT count(*) FROM registrations AS queue
-		WHERE queue.event_id = events.id AND queue.status = 'pending'
-			AND queue.queue_number <= registrations.queue_number
+	CASE WHEN registrations.status = 'pending' AND events.approval_mode = 'auto' THEN width_bucket(
+		registrations.queue_number,
+		ARRAY(SELECT queue_number FROM registrations WHERE event_id = ? AND status = 'pending' ORDER BY queue_number)
 	) END`
+
+// JoinedEventID is the argument of WaitlistPositionSQL in a query that has one row per event.
+var JoinedEventID = gorm.Expr("events.id")
 
 // PromoteWaitlist approves the oldest pending registrations of an auto-mode event until it is full.
 func (l *EventLock) PromoteWaitlist() error {

@@ -72,7 +72,7 @@ func (s *Service) RegisterTeam(
 			return err
 		}
 		result.Skipped = listSkippedMembers(memberIDs, members, outcome.Existing)
-		if result.Created, err = loadRegistrations(lock.Tx, members, outcome.Created); err != nil {
+		if result.Created, err = loadRegistrations(lock, members, outcome.Created); err != nil {
 			return err
 		}
 		return notifyRegisteredMembers(lock, team, outcome.Created)
@@ -122,9 +122,12 @@ func getSkipReason(member model.TeamMember, existing model.Registration) *SkipRe
 }
 
 // loadRegistrations adds the member id and the waitlist position to each of created.
-func loadRegistrations(tx *gorm.DB, members []model.TeamMember, created []model.Registration) ([]Registration, error) {
+func loadRegistrations(
+	lock *registration.EventLock, members []model.TeamMember, created []model.Registration,
+) ([]Registration, error) {
 	membersByEmail := lo.KeyBy(members, func(member model.TeamMember) string { return member.Email })
-	details, err := registration.ListDetails(tx, lo.Map(created, func(row model.Registration, _ int) uuid.UUID { return row.ID }))
+	createdIDs := lo.Map(created, func(row model.Registration, _ int) uuid.UUID { return row.ID })
+	details, err := registration.ListDetails(lock.Tx, lock.Event.ID, createdIDs)
 	return lo.Map(details, func(detail registration.Detail, _ int) Registration {
 		return Registration{detail.ID, membersByEmail[*detail.Email].ID, detail.Status, detail.WaitlistPosition}
 	}), err

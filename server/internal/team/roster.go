@@ -25,6 +25,7 @@ type RosterMember struct {
 	IsRegisteredSeparately bool
 }
 
+// rosterColumnsSQL takes the ids of the viewer and of the event.
 const rosterColumnsSQL = memberColumnsSQL + `,
 	CASE WHEN registrations.team_id = teams.id THEN json_build_object(
 		'ID', registrations.id, 'MemberID', team_members.id, 'Status', registrations.status,
@@ -51,7 +52,7 @@ func (s *Service) ListRosters(ctx context.Context, user model.User, eventID uuid
 		return nil, err
 	}
 	var members []RosterMember
-	err = selectMembers(db, user.ID).Select(rosterColumnsSQL, user.ID).Joins(`
+	err = selectMembers(db, user.ID).Select(rosterColumnsSQL, user.ID, eventID).Joins(`
 		LEFT JOIN registrations ON registrations.email = team_members.email AND registrations.event_id = ?
 		LEFT JOIN events ON events.id = registrations.event_id`, eventID).
 		Find(&members, "teams.captain_id = ?", user.ID).Error
