@@ -9,6 +9,7 @@ import {
 import { sendRequest } from "./client";
 import { cursorPagination, flattenPages, invalidateResources, queryClient } from "./queryClient";
 import type { EventSummary, Field, FieldInput } from "./schema";
+import { useCreationId } from "./useCreationId";
 
 export const useField = (fieldId: string): UseQueryResult<Field> =>
   useQuery({
@@ -38,19 +39,21 @@ export const useUpcomingFieldEvents = (fieldId: string): UseInfiniteQueryResult<
   });
 
 /** Updates `fieldId`, or creates a field when it is undefined. */
-export const useSaveField = (fieldId?: string): UseMutationResult<Field, Error, FieldInput> =>
-  useMutation({
+export const useSaveField = (fieldId?: string): UseMutationResult<Field, Error, FieldInput> => {
+  const creationId = useCreationId();
+  return useMutation({
     mutationFn: (body) =>
-      fieldId
-        ? sendRequest((client) =>
-            client.PUT("/fields/{fieldId}", { params: { path: { fieldId } }, body }),
-          )
-        : sendRequest((client) => client.POST("/fields", { body })),
+      sendRequest((client) =>
+        fieldId
+          ? client.PUT("/fields/{fieldId}", { params: { path: { fieldId } }, body })
+          : client.POST("/fields", { body: { ...body, id: creationId } }),
+      ),
     onSuccess: (field) => {
       queryClient.setQueryData(["fields", field.id], field);
       void invalidateResources("fields", "events", "weather");
     },
   });
+};
 
 export const useDeleteField = (fieldId: string): UseMutationResult<unknown, Error, void> =>
   useMutation({

@@ -9,6 +9,7 @@ import {
 import { sendRequest } from "./client";
 import { cursorPagination, flattenPages, queryClient } from "./queryClient";
 import type { Incident, IncidentInput } from "./schema";
+import { useCreationId } from "./useCreationId";
 
 /** Selects the incidents of a captain's team or of an organizer's event. */
 export type IncidentScope = { teamId: string } | { eventId: string };
@@ -46,19 +47,25 @@ export const useIncident = (incidentId: string): UseQueryResult<Incident> =>
 export const useSaveIncident = (
   path: IncidentScope,
   incidentId?: string,
-): UseMutationResult<Incident, Error, IncidentInput> =>
-  useMutation({
-    mutationFn: (body) =>
+): UseMutationResult<Incident, Error, IncidentInput> => {
+  const creationId = useCreationId();
+  return useMutation({
+    mutationFn: (input) =>
       sendRequest((client) => {
         if (incidentId) {
-          return client.PUT("/incidents/{incidentId}", { params: { path: { incidentId } }, body });
+          return client.PUT("/incidents/{incidentId}", {
+            params: { path: { incidentId } },
+            body: input,
+          });
         }
+        const body = { ...input, id: creationId };
         return "teamId" in path
           ? client.POST("/teams/{teamId}/incidents", { params: { path }, body })
           : client.POST("/events/{eventId}/incidents", { params: { path }, body });
       }),
     onSuccess: invalidateIncidentLists,
   });
+};
 
 export const useDeleteIncident = (incidentId: string): UseMutationResult<unknown, Error, void> =>
   useMutation({

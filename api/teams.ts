@@ -11,6 +11,7 @@ import { hasErrorCode } from "@/models/errors";
 import { sendRequest } from "./client";
 import { cursorPagination, flattenPages, invalidateResources } from "./queryClient";
 import type { Team, TeamInput, TeamSummary } from "./schema";
+import { useCreationId } from "./useCreationId";
 
 /** Includes registrations, which show the name of their team. */
 export const invalidateTeams = (): Promise<void> => invalidateResources("teams", "registrations");
@@ -56,16 +57,18 @@ export const useTeam = (teamId: string): QueryState<Team> => {
 };
 
 /** Updates the team `teamId`, or creates one when it is undefined. */
-export const useSaveTeam = (teamId?: string): UseMutationResult<Team, Error, TeamInput> =>
-  useMutation({
+export const useSaveTeam = (teamId?: string): UseMutationResult<Team, Error, TeamInput> => {
+  const creationId = useCreationId();
+  return useMutation({
     mutationFn: (body) =>
       sendRequest((client) =>
         teamId
           ? client.PUT("/teams/{teamId}", { params: { path: { teamId } }, body })
-          : client.POST("/teams", { body }),
+          : client.POST("/teams", { body: { ...body, id: creationId } }),
       ),
     onSuccess: invalidateTeams,
   });
+};
 
 export const useDeleteTeam = (teamId: string): UseMutationResult<unknown, Error, void> =>
   useMutation({

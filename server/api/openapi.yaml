@@ -1073,6 +1073,12 @@ components:
         field: { type: string, description: "A dotted JSON path or a parameter name." }
         message: { type: string }
     Email: { type: string, format: email, maxLength: 254, x-go-type: string }
+    CreationId:
+      description: >-
+        The id of a new resource, chosen by the client. A POST that repeats it updates that resource,
+        so a retry after a lost response creates no second one. A PUT ignores it.
+      type: string
+      format: uuid
     Latitude: { type: number, format: double, minimum: -90, maximum: 90 }
     Longitude: { type: number, format: double, minimum: -180, maximum: 180 }
     ImageUrl: { type: string, description: "A path on this server, such as `/images/{imageId}`." }
@@ -1222,6 +1228,7 @@ components:
       type: object
       required: [name, region, lat, lng]
       properties:
+        id: { $ref: "#/components/schemas/CreationId" }
         name: { type: string, minLength: 1, maxLength: 80 }
         region: { type: string, minLength: 1, maxLength: 80 }
         lat: { $ref: "#/components/schemas/Latitude" }
@@ -1383,10 +1390,7 @@ components:
               grenadeRules,
             ]
           properties:
-            id:
-              description: Chosen by the client on creation, so that repeating the request updates that event.
-              type: string
-              format: uuid
+            id: { $ref: "#/components/schemas/CreationId" }
             fieldId: { type: string, format: uuid }
             fieldPartIds:
               type: array
@@ -1792,6 +1796,7 @@ components:
       type: object
       required: [name]
       properties:
+        id: { $ref: "#/components/schemas/CreationId" }
         name: { type: string, minLength: 3, maxLength: 40 }
         description: { type: string, maxLength: 4000, x-go-type-skip-optional-pointer: true }
         links:
@@ -1983,6 +1988,7 @@ components:
       type: object
       required: [occurredAt, severity, text]
       properties:
+        id: { $ref: "#/components/schemas/CreationId" }
         occurredAt: { type: string, format: date-time }
         severity: { $ref: "#/components/schemas/IncidentSeverity" }
         text: { type: string, minLength: 1, maxLength: 4000 }

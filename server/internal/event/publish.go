@@ -7,9 +7,9 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"enedra/server/internal/apperror"
+	"enedra/server/internal/database"
 	"enedra/server/internal/model"
 	"enedra/server/internal/notification"
 	"enedra/server/internal/registration"
@@ -22,7 +22,6 @@ func (s *Service) CreateDraft(ctx context.Context, organizer model.User, input I
 		ID: cmp.Or(input.ID, model.NewID()), OrganizerID: &organizer.ID, Status: model.EventDraft, CreatedAt: s.clock.Now(),
 	}
 	applyInput(&event, input)
-	isRetry := false
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := lockOwnedFields(tx, organizer.ID); err != nil {
 			return err
@@ -30,17 +29,16 @@ func (s *Service) CreateDraft(ctx context.Context, organizer model.User, input I
 		if err := validateInput(tx, organizer.ID, input); err != nil {
 			return err
 		}
-		insertion := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&event)
-		if isRetry = insertion.RowsAffected == 0; isRetry {
-			return insertion.Error
+		if err := tx.Create(&event).Error; err != nil {
+			return err
 		}
 		return replacePartsAndRules(tx, event.ID, input)
 	})
+	if database.IsDuplicateID(err, "events") {
+		return s.UpdateEvent(ctx, organizer, event.ID, input)
+	}
 	if err != nil {
 		return Detail{}, err
-	}
-	if isRetry {
-		return s.UpdateEvent(ctx, organizer, event.ID, input)
 	}
 	return s.GetEvent(ctx, organizer, event.ID)
 }

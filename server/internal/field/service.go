@@ -6,6 +6,7 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"enedra/server/internal/apperror"
@@ -26,22 +27,27 @@ func NewService(db *gorm.DB, clock clock.Clock) *Service {
 	return &Service{db: db, clock: clock}
 }
 
-// CreateField stores field for ownerID. A field without parts gets one part, the whole field.
-func (s *Service) CreateField(ctx context.Context, ownerID uuid.UUID, field model.Field) (model.Field, error) {
-	if err := validateField(field); err != nil {
+// CreateField stores input for ownerID. A field without parts gets one part, the whole field.
+// When input.ID exists, the request is a retry and updates that field.
+func (s *Service) CreateField(ctx context.Context, ownerID uuid.UUID, input model.Field) (model.Field, error) {
+	if err := validateField(input); err != nil {
 		return model.Field{}, err
 	}
-	field.ID, field.OwnerID, field.CreatedAt = model.NewID(), &ownerID, s.clock.Now()
+	field := input
+	field.ID, field.OwnerID, field.CreatedAt = cmp.Or(input.ID, model.NewID()), &ownerID, s.clock.Now()
+	field.Parts = lo.Map(input.Parts, func(part model.FieldPart, _ int) model.FieldPart {
+		return model.FieldPart{Name: part.Name, Polygon: part.Polygon}
+	})
 	if len(field.Parts) == 0 {
 		field.Parts = []model.FieldPart{{Name: field.Name, Polygon: field.Boundary}}
-	}
-	for index := range field.Parts {
-		field.Parts[index].ID = model.NewID()
 	}
 	assignChildKeys(&field)
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		return tx.Create(&field).Error
 	})
+	if database.IsDuplicateID(err, "fields") {
+		return s.UpdateField(ctx, ownerID, field.ID, input)
+	}
 	return field, err
 }
 

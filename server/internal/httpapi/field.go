@@ -62,6 +62,7 @@ func (h *Handlers) ListMyFields(
 
 func convertFieldInput(input api.FieldInput) model.Field {
 	return model.Field{
+		ID:       lo.FromPtr(input.ID),
 		Name:     input.Name,
 		Region:   input.Region,
 		Lat:      input.Lat,

@@ -3,6 +3,8 @@ package httpapi
 import (
 	"context"
 
+	"github.com/samber/lo"
+
 	"enedra/server/api"
 	"enedra/server/internal/incident"
 	"enedra/server/internal/pagination"
@@ -85,6 +87,7 @@ func (h *Handlers) DeleteIncident(
 
 func convertIncidentInput(input api.IncidentInput) incident.Input {
 	return incident.Input{
+		ID:         lo.FromPtr(input.ID),
 		OccurredAt: input.OccurredAt,
 		Severity:   string(input.Severity),
 		Text:       input.Text,

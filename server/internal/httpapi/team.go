@@ -78,6 +78,7 @@ func (h *Handlers) DeleteTeam(
 
 func convertTeamInput(input api.TeamInput) team.Input {
 	return team.Input{
+		ID:          lo.FromPtr(input.ID),
 		Name:        input.Name,
 		Description: input.Description,
 		Links: convertSlice(input.Links, func(link api.TeamLink) model.TeamLink {

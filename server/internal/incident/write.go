@@ -1,6 +1,7 @@
 package incident
 
 import (
+	"cmp"
 	"context"
 	"time"
 
@@ -18,6 +19,8 @@ const maxClockSkew = 24 * time.Hour
 
 // Input holds the properties of an incident that its author enters.
 type Input struct {
+	// ID is read only on creation, which generates one when it is uuid.Nil.
+	ID         uuid.UUID
 	OccurredAt time.Time
 	Severity   string
 	Text       string
@@ -68,10 +71,11 @@ func (s *Service) DeleteIncident(ctx context.Context, userID, incidentID uuid.UU
 }
 
 // createIncident completes and inserts incident if authorize, which locks its team or event, succeeds.
+// When input.ID exists, the request is a retry and updates that incident.
 func (s *Service) createIncident(
 	ctx context.Context, authorID uuid.UUID, incident model.Incident, input Input, authorize func(*gorm.DB) error,
 ) (Detail, error) {
-	incident.ID, incident.AuthorID, incident.CreatedAt = model.NewID(), &authorID, s.clock.Now()
+	incident.ID, incident.AuthorID, incident.CreatedAt = cmp.Or(input.ID, model.NewID()), &authorID, s.clock.Now()
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := authorize(tx); err != nil {
 			return err
@@ -81,6 +85,9 @@ func (s *Service) createIncident(
 		}
 		return tx.Create(&incident).Error
 	})
+	if database.IsDuplicateID(err, "incidents") {
+		return s.UpdateIncident(ctx, authorID, incident.ID, input)
+	}
 	if err != nil {
 		return Detail{}, err
 	}

@@ -1,6 +1,7 @@
 package team
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"net/url"
@@ -10,20 +11,24 @@ import (
 	"gorm.io/gorm"
 
 	"enedra/server/internal/apperror"
+	"enedra/server/internal/database"
 	"enedra/server/internal/imagestore"
 	"enedra/server/internal/model"
 )
 
 // Input holds the properties of a team that its captain types.
 type Input struct {
+	// ID is read only by CreateTeam, which generates one when it is uuid.Nil.
+	ID          uuid.UUID
 	Name        string
 	Description string
 	Links       []model.TeamLink
 }
 
-// CreateTeam creates a team whose only member is captain.
+// CreateTeam creates a team whose only member is captain. When input.ID exists, the request is a
+// retry and updates that team.
 func (s *Service) CreateTeam(ctx context.Context, captain model.User, input Input) (Detail, error) {
-	team := model.Team{ID: model.NewID(), CaptainID: &captain.ID, CreatedAt: s.clock.Now()}
+	team := model.Team{ID: cmp.Or(input.ID, model.NewID()), CaptainID: &captain.ID, CreatedAt: s.clock.Now()}
 	if err := applyInput(&team, input); err != nil {
 		return Detail{}, err
 	}
@@ -36,6 +41,9 @@ func (s *Service) CreateTeam(ctx context.Context, captain model.User, input Inpu
 			Status: model.TeamMemberActive, Role: model.TeamRoleCaptain, AddedAt: team.CreatedAt,
 		}).Error
 	})
+	if database.IsDuplicateID(err, "teams") {
+		return s.UpdateTeam(ctx, captain, team.ID, input)
+	}
 	if err != nil {
 		return Detail{}, err
 	}
