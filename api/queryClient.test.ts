@@ -31,3 +31,14 @@ test("a list is stored with its first page only", async () => {
 
   expect((await readAfterRestart(["events", "mine"])).pages).toEqual(["first"]);
 });
+
+test("a query that would exceed Android's value limit is the only one left out", async () => {
+  const oneMegabyte = "λ".repeat(500_000);
+  queryClient.setQueryData(["events", "latest"], oneMegabyte, { updatedAt: 3 });
+  queryClient.setQueryData(["events", "large"], oneMegabyte, { updatedAt: 2 });
+  queryClient.setQueryData(["events", "small"], "Night Raid", { updatedAt: 1 });
+
+  expect(await readAfterRestart(["events", "latest"])).toHaveLength(500_000);
+  expect(await readAfterRestart(["events", "large"])).toBeUndefined();
+  expect(await readAfterRestart(["events", "small"])).toBe("Night Raid");
+});

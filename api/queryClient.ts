@@ -6,8 +6,8 @@ import type {
   PersistedClient,
 } from "@tanstack/react-query-persist-client";
 import Constants from "expo-constants";
+import { MAX_STORED_BYTES, countBytes } from "@/utils/storageSize";
 
-// Android cannot read an AsyncStorage value over 2 MB.
 const MAX_PERSISTED_QUERY_COUNT = 40;
 
 /** The first element of every query key. A change to a resource invalidates all of its queries. */
@@ -62,9 +62,18 @@ const keepFirstPage = (data: unknown): unknown =>
     : data;
 
 const serializeLatestQueries = (client: PersistedClient): string => {
+  let remainingBytes = MAX_STORED_BYTES;
   const queries = [...client.clientState.queries]
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .slice(0, MAX_PERSISTED_QUERY_COUNT);
+    .slice(0, MAX_PERSISTED_QUERY_COUNT)
+    .filter((query) => {
+      const byteCount = countBytes(query);
+      if (byteCount > remainingBytes) {
+        return false;
+      }
+      remainingBytes -= byteCount;
+      return true;
+    });
   return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
 };
 

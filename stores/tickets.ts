@@ -1,8 +1,7 @@
 import type { PlayerRegistration } from "@/api/schema";
+import { MAX_STORED_BYTES, countBytes } from "@/utils/storageSize";
 import { createPersistedStore } from "./persistedStore";
 
-// Android cannot read an AsyncStorage value over 2 MB.
-const MAX_STORED_BYTES = 1_500_000;
 /** Past this size, a registration is stored in the form of `compactRegistration`. */
 const MAX_COMPLETE_BYTES = 500_000;
 
@@ -19,9 +18,6 @@ export const useTicketStore = createPersistedStore<TicketState>({
   scope: "account",
   initialState: { registrations: null, syncedAt: 0 },
 });
-
-const countBytes = (value: unknown): number =>
-  new TextEncoder().encode(JSON.stringify(value)).length;
 
 /** Removes the values that can take a megabyte: polygons and all but the latest announcement. */
 const compactRegistration = ({ event, ...rest }: PlayerRegistration): PlayerRegistration => ({
