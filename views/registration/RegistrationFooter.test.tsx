@@ -31,6 +31,19 @@ test("an instant approval gives a ticket even when the refetch fails", async () 
   expect(await screen.findByText("K7MXP 4TR9H")).toBeOnTheScreen();
 });
 
+test("a double tap on Register does not offer to cancel", async () => {
+  const api = await renderEvent(buildEvent());
+  const { event } = buildPlayerRegistration();
+  api
+    .setResponse("POST /events/{eventId}/registrations", event.myRegistration)
+    .setResponse("GET /events/{eventId}", event);
+
+  fireEvent.press(screen.getByText("Register"));
+  fireEvent.press(await screen.findByText("Cancel registration"));
+
+  expect(screen.UNSAFE_queryByType(CancelRegistrationSheet)).toBeNull();
+});
+
 test("registering offline says so and sends nothing, also after reconnecting", async () => {
   const api = await renderEvent(buildEvent());
   act(() => onlineManager.setOnline(false));

@@ -7,6 +7,7 @@ import { Button, Column, ScreenFooter, Text, showErrorToast, showSuccessToast } 
 import { getEventStatus } from "@/models/event";
 import { isRegistrationOpen } from "@/models/registration";
 import { useFormatter } from "@/utils/formatter";
+import { useDoubleTapGuard } from "@/utils/useDoubleTapGuard";
 import { useNow } from "@/utils/useNow";
 import { RegisterButton } from "@/views/team/RegisterButton";
 import { ShowTicketButton } from "@/views/tickets/ShowTicketButton";
@@ -39,6 +40,8 @@ const RegisterAction = ({ event }: { event: Event }): ReactElement => {
 const CancelAction = (props: { event: Event; registration: Registration }): ReactElement => {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The button appears where Register was.
+  const isNewButton = useDoubleTapGuard("cancel");
 
   return (
     <>
@@ -46,6 +49,7 @@ const CancelAction = (props: { event: Event; registration: Registration }): Reac
         flex
         variant="secondary"
         title={t("registration.cancel")}
+        disabled={isNewButton}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <CancelRegistrationSheet {...props} onClose={() => setIsSheetOpen(false)} />}
