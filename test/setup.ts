@@ -1,6 +1,9 @@
 import { UIManager } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 
+// React's development build captures a stack for every element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 // expo-router/testing-library installs this mock; @gorhom/bottom-sheet needs two members that it lacks.
 jest.mock("react-native-reanimated/mock", () => {
