@@ -53,8 +53,9 @@ test("map", async ({ page, t, captureScreen }) => {
   await captureScreen("discover-map-field");
 
   await page.route(`${API_URL}/discover/**`, (route) => route.abort());
-  await pressButton(page, t("common.kilometers", { value: 25 }));
-  await selectOption(page, t("discover.allOfGreece"));
+  await pressButton(page, t("discover.anyDate"));
+  await selectOption(page, t("discover.datePresets.nextWeekend"));
+  await page.getByRole("button", { name: t("common.retry") }).waitFor();
   await captureScreen("discover-map-unreachable");
 });
 
