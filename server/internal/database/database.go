@@ -22,8 +22,7 @@ import (
 	"enedra/server/migrations"
 )
 
-// MaxConnectionCount is the size of the pool. Registrations for one event wait for one row lock, so
-// a larger pool lowers their throughput.
+// MaxConnectionCount is the size of the pool. Four replicas fit in PostgreSQL's default max_connections.
 const MaxConnectionCount = 20
 
 // RowLock locks the selected rows until the transaction ends. Unlike FOR UPDATE, it does not block
