@@ -75,6 +75,7 @@ export const CredentialsScreen = ({
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint={usesPassword ? "next" : "send"}
+          submitBehavior={usesPassword ? "submit" : "blurAndSubmit"}
           onSubmitEditing={() => (usesPassword ? form.setFocus("password") : void submitForm())}
         />
         {usesPassword && (

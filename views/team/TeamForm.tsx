@@ -78,6 +78,7 @@ export const TeamForm = ({ team, children }: PropsWithChildren<{ team?: Team }>)
           label={t("team.form.name")}
           autoCapitalize="words"
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("description")}
         />
         <FormTextField
