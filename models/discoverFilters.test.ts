@@ -1,3 +1,4 @@
+import vectors from "@/server/api/test-vectors/radius.json";
 import {
   buildDiscoverParams,
   dropExpiredDate,
@@ -28,12 +29,17 @@ test("a selected field replaces the radius", () => {
   expect(params).toEqual({ fieldId: "field-1" });
 });
 
-test.each([
-  ["99 km away", { lat: 38.89 }, { lat: 38, lng: 23.7, radiusKm: 100 }, true],
-  ["101 km away", { lat: 38.91 }, { lat: 38, lng: 23.7, radiusKm: 100 }, false],
-  ["anywhere without a radius", { lat: 41 }, {}, true],
-  ["that is selected", { id: "field-1" }, { fieldId: "field-1" }, true],
-  ["beside the selected one", { id: "field-2" }, { fieldId: "field-1" }, false],
-])("the search area decides on a field %s", (_description, field, params, expected) => {
-  expect(isInSearchArea({ lng: 23.7, ...field }, params)).toBe(expected);
+test.each(vectors)("the radius treats a field $name as the server does", (vector) => {
+  const params = { ...vector.center, radiusKm: vector.radiusKm };
+
+  expect(isInSearchArea(vector.field, params)).toBe(vector.expectedIsInside);
+});
+
+test("without a radius, every field is in the search area", () => {
+  expect(isInSearchArea({ lat: 41, lng: 26 }, {})).toBe(true);
+});
+
+test("a selected field is the whole search area", () => {
+  expect(isInSearchArea({ id: "field-1" }, { fieldId: "field-1" })).toBe(true);
+  expect(isInSearchArea({ id: "field-2" }, { fieldId: "field-1" })).toBe(false);
 });

@@ -6,6 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"enedra/server/internal/model"
+	"enedra/server/test"
 )
 
 func TestIsOverLimitMatchesTestVectors(t *testing.T) {
@@ -15,7 +16,7 @@ func TestIsOverLimitMatchesTestVectors(t *testing.T) {
 		Measurements        []model.ChronoMeasurement
 		ExpectedIsOverLimit bool
 	}
-	for _, vector := range readTestVectors[chronoVector](t, "chrono.json") {
+	for _, vector := range test.ReadTestVectors[chronoVector](t, "chrono.json") {
 		t.Run(vector.Name, func(t *testing.T) {
 			var checkIn model.CheckIn
 			for _, measurement := range vector.Measurements {

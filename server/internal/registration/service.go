@@ -23,7 +23,7 @@ type Service struct {
 	clock     clock.Clock
 	publisher *realtime.Publisher
 	logger    *slog.Logger
-	// playerBatcher keeps a burst of registrations for one event on one database connection.
+	// playerBatcher lets one connection per event wait for its lock, whatever the number of players.
 	playerBatcher *batch.Batcher[uuid.UUID, model.User]
 }
 
