@@ -51,6 +51,10 @@ func NewService(db *gorm.DB, clock clock.Clock, publisher *realtime.Publisher, r
 func (s *Service) DeleteAccount(ctx context.Context, user model.User) error {
 	var eventLocks []*registration.EventLock
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		// A team operation locks a member before the user and any event, so the memberships go first.
+		if err := tx.Delete(&model.TeamMember{}, "email = ? AND role <> 'captain'", user.Email).Error; err != nil {
+			return err
+		}
 		// This comes before the lock: it waits for a worker that may be inserting a row for user.
 		if err := notification.EraseUser(tx, user); err != nil {
 			return err

@@ -41,10 +41,7 @@ func (s *Service) DeleteEvent(ctx context.Context, organizerID, eventID uuid.UUI
 				return err
 			}
 		}
-		deletion := lock.Tx.
-			Where("NOT EXISTS (SELECT FROM registrations WHERE event_id = events.id)").
-			Where("NOT EXISTS (SELECT FROM incidents WHERE event_id = events.id)").
-			Delete(&lock.Event)
+		deletion := lock.Tx.Where(model.EventHasNoHistorySQL).Delete(&lock.Event)
 		if deletion.Error != nil || deletion.RowsAffected == 1 {
 			return deletion.Error
 		}

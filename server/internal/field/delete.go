@@ -23,12 +23,17 @@ func (s *Service) DeleteField(ctx context.Context, ownerID, fieldID uuid.UUID) e
 	})
 }
 
-// DeleteOwnedFields does what DeleteField does to every field of ownerID, inside tx. It locks those
-// fields, so call it before locking any event.
+// DeleteOwnedFields does what DeleteField does to every field of ownerID, inside tx, after deleting
+// their past and cancelled events that nobody has history with. Call it before locking any event.
 func DeleteOwnedFields(tx *gorm.DB, now time.Time, ownerID uuid.UUID) error {
 	var fieldIDs []uuid.UUID
 	err := tx.Model(&model.Field{}).Clauses(database.RowLock).
-		Where("owner_id = ? AND archived_at IS NULL", ownerID).Order("id").Pluck("id", &fieldIDs).Error
+		Where("owner_id = ?", ownerID).Order("id").Pluck("id", &fieldIDs).Error
+	if err != nil {
+		return err
+	}
+	err = tx.Where("status = 'cancelled' OR end_at <= ?", now).Where(model.EventHasNoHistorySQL).
+		Delete(&model.Event{}, "field_id IN ?", fieldIDs).Error
 	if err != nil {
 		return err
 	}

@@ -101,6 +101,7 @@ func TestDeleteOwnedFieldsAllowsDeletingTheOwner(t *testing.T) {
 	ownerID := server.Organizer.User.ID
 	server.CreateDraft(t, test.EventOptions{})
 	finishedEvent := server.PublishEvent(t, test.EventOptions{})
+	server.RegisterPlayer(t, finishedEvent)
 
 	require.NoError(t, server.DB.Transaction(func(tx *gorm.DB) error {
 		return field.DeleteOwnedFields(tx, finishedEvent.EndAt, ownerID)

@@ -54,6 +54,11 @@ func (e Event) IsVisibleTo(userID uuid.UUID) bool {
 	return e.ArchivedAt == nil && (e.Status != EventDraft || e.IsOrganizer(userID))
 }
 
+// EventHasNoHistorySQL matches the rows of "events" that may be deleted and need not be archived.
+const EventHasNoHistorySQL = `
+	NOT EXISTS (SELECT FROM registrations WHERE event_id = events.id)
+	AND NOT EXISTS (SELECT FROM incidents WHERE event_id = events.id)`
+
 // GetStatusAt returns the status at now, without waiting for the job that stores EventFinished.
 func (e Event) GetStatusAt(now time.Time) EventStatus {
 	if e.Status == EventPublished && !now.Before(e.EndAt) {
