@@ -72,12 +72,11 @@ func (team Team) DecideJoinRequest(t T, request api.JoinRequest, status api.Join
 	RequireStatus(t, team.SendJoinDecision(t, request, status), http.StatusNoContent)
 }
 
-// TransferCaptaincy makes teammate the captain and returns team with its new Captain.
-func (team Team) TransferCaptaincy(t T, teammate Teammate) Team {
+// TransferCaptaincy makes teammate the captain.
+func (team Team) TransferCaptaincy(t T, teammate Teammate) {
 	t.Helper()
 	response := team.Captain.Put(t, team.BuildPath("/captain"), api.CaptaincyTransfer{MemberID: teammate.MemberID})
 	RequireStatus(t, response, http.StatusNoContent)
-	return Team{Team: team.Team, Captain: teammate.Client}
 }
 
 // ListMemberIDs returns the ids of the captain, the members and the invitees.

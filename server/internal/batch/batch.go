@@ -39,7 +39,8 @@ func (b *Batcher[Key, Item]) SubmitItem(ctx context.Context, key Key, item Item)
 		if lastBatch != nil {
 			<-lastBatch.done
 		}
-		if err := b.processBatch(ctx, key, joinedBatch); len(joinedBatch.items) == 1 {
+		err := b.processBatch(ctx, key, joinedBatch)
+		if len(joinedBatch.items) == 1 {
 			return err
 		}
 	}

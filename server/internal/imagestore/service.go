@@ -57,7 +57,8 @@ func ReplaceImage(tx *gorm.DB, previousID *uuid.UUID, replacement *model.Image) 
 		return nil, err
 	}
 	if replacement != nil {
-		replacementID, err = &replacement.ID, tx.Create(replacement).Error
+		replacementID = &replacement.ID
+		err = tx.Create(replacement).Error
 	}
 	return replacementID, err
 }

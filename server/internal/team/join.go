@@ -89,11 +89,12 @@ func (l *teamLock) applyJoinDecision(userID uuid.UUID, status model.JoinRequestS
 	if err := l.tx.Take(&user, "id = ?", userID).Error; err != nil {
 		return apperror.WrapNotFound(err, "user", userID)
 	}
-	var notificationType model.NotificationType
+	notificationType := model.NotificationJoinDeclined
 	if status == model.JoinRequestApproved {
-		notificationType, err = model.NotificationJoinApproved, l.activateMember(user)
+		notificationType = model.NotificationJoinApproved
+		err = l.activateMember(user)
 	} else {
-		notificationType, err = model.NotificationJoinDeclined, l.closeJoinRequest(userID, model.JoinRequestDeclined)
+		err = l.closeJoinRequest(userID, model.JoinRequestDeclined)
 	}
 	if err != nil {
 		return err

@@ -15,7 +15,8 @@ import (
 )
 
 // teamLock is a transaction that holds the row lock of one team. Every change of a team, its members
-// or its join requests goes through it. A team is locked before any event.
+// or its join requests goes through it, except for sign-up and account deletion. A team is locked
+// before any event.
 type teamLock struct {
 	tx   *gorm.DB
 	team model.Team
