@@ -8,7 +8,7 @@ import {
 } from "@tanstack/react-query";
 import { sendRequest } from "./client";
 import { cursorPagination, flattenPages, invalidateResources, queryClient } from "./queryClient";
-import type { EventSummary, Field, FieldInput } from "./schema";
+import type { Field, FieldInput } from "./schema";
 import { useCreationId } from "./useCreationId";
 
 export const useField = (fieldId: string): UseQueryResult<Field> =>
@@ -23,17 +23,6 @@ export const useMyFields = (): UseInfiniteQueryResult<Field[]> =>
     queryKey: ["fields", "mine"],
     queryFn: ({ pageParam: cursor }) =>
       sendRequest((client) => client.GET("/me/fields", { params: { query: { cursor } } })),
-    ...cursorPagination,
-    select: flattenPages,
-  });
-
-export const useUpcomingFieldEvents = (fieldId: string): UseInfiniteQueryResult<EventSummary[]> =>
-  useInfiniteQuery({
-    queryKey: ["events", "field", fieldId],
-    queryFn: ({ pageParam: cursor }) =>
-      sendRequest((client) =>
-        client.GET("/events", { params: { query: { fieldId, cursor, limit: 20 } } }),
-      ),
     ...cursorPagination,
     select: flattenPages,
   });

@@ -17,15 +17,15 @@ export type IncidentScope = { teamId: string } | { eventId: string };
 const invalidateIncidentLists = (): Promise<void> =>
   queryClient.invalidateQueries({ queryKey: ["incidents", "list"] });
 
-export const useIncidents = (path: IncidentScope): UseInfiniteQueryResult<Incident[]> =>
+export const useIncidents = (scope: IncidentScope): UseInfiniteQueryResult<Incident[]> =>
   useInfiniteQuery({
-    queryKey: ["incidents", "list", path],
+    queryKey: ["incidents", "list", scope],
     queryFn: ({ pageParam: cursor }) => {
       const query = { cursor, limit: 20 };
       return sendRequest((client) =>
-        "teamId" in path
-          ? client.GET("/teams/{teamId}/incidents", { params: { path, query } })
-          : client.GET("/events/{eventId}/incidents", { params: { path, query } }),
+        "teamId" in scope
+          ? client.GET("/teams/{teamId}/incidents", { params: { path: scope, query } })
+          : client.GET("/events/{eventId}/incidents", { params: { path: scope, query } }),
       );
     },
     ...cursorPagination,
@@ -39,13 +39,13 @@ export const useIncident = (incidentId: string): UseQueryResult<Incident> =>
       sendRequest((client) =>
         client.GET("/incidents/{incidentId}", { params: { path: { incidentId } } }),
       ),
-    // It fills a form, which must not start from an outdated copy.
+    // Offline, a cached copy would fill the form with the text from before the last save.
     gcTime: 0,
   });
 
-/** Updates the incident `incidentId`, or creates one in `path` when it is undefined. */
+/** Updates the incident `incidentId`, or creates one in `scope` when it is undefined. */
 export const useSaveIncident = (
-  path: IncidentScope,
+  scope: IncidentScope,
   incidentId?: string,
 ): UseMutationResult<Incident, Error, IncidentInput> => {
   const creationId = useCreationId();
@@ -59,9 +59,9 @@ export const useSaveIncident = (
           });
         }
         const body = { ...input, id: creationId };
-        return "teamId" in path
-          ? client.POST("/teams/{teamId}/incidents", { params: { path }, body })
-          : client.POST("/events/{eventId}/incidents", { params: { path }, body });
+        return "teamId" in scope
+          ? client.POST("/teams/{teamId}/incidents", { params: { path: scope }, body })
+          : client.POST("/events/{eventId}/incidents", { params: { path: scope }, body });
       }),
     onSuccess: invalidateIncidentLists,
   });

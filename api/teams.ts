@@ -42,8 +42,8 @@ export const useTeamSearch = (search: string): UseInfiniteQueryResult<TeamSummar
   });
 
 /** Returns the team, without the cached copy of one that has been deleted. */
-export const useTeam = (teamId: string): QueryState<Team> => {
-  const { data, dataUpdatedAt, error, refetch } = useQuery({
+export const useTeam = (teamId: string): QueryState<Team> & { isFetchedAfterMount: boolean } => {
+  const { data, dataUpdatedAt, error, refetch, isFetchedAfterMount } = useQuery({
     queryKey: ["teams", teamId],
     queryFn: () =>
       sendRequest((client) => client.GET("/teams/{teamId}", { params: { path: { teamId } } })),
@@ -53,6 +53,7 @@ export const useTeam = (teamId: string): QueryState<Team> => {
     dataUpdatedAt,
     error,
     refetch,
+    isFetchedAfterMount,
   };
 };
 

@@ -23,6 +23,12 @@ export interface QueryState<Data> {
   refetch: () => Promise<unknown>;
 }
 
+/** Hides a cached copy until its refetch ends: a form filled from it would undo newer changes. */
+export const hideUntilRefetched = <Data,>(
+  query: QueryState<Data> & { isFetchedAfterMount: boolean },
+): QueryState<Data> =>
+  query.isFetchedAfterMount ? query : { ...query, data: undefined, error: null };
+
 const openSignIn = (): void => router.navigate("/sign-in");
 
 export const NotFoundState = (): ReactElement => {

@@ -13,11 +13,14 @@ export interface TokenStorage {
 
 export type PermissionState = "granted" | "denied" | "undetermined";
 
+/** "approximate" is within about 100 m. "precise" uses GPS, which takes longer. */
+export type LocationAccuracy = "approximate" | "precise";
+
 export interface LocationService {
   getPermission: () => Promise<PermissionState>;
   requestPermission: () => Promise<PermissionState>;
   /** Rejects when location services are off or the permission is not granted. */
-  getPosition: () => Promise<Position>;
+  getPosition: (accuracy: LocationAccuracy) => Promise<Position>;
 }
 
 export interface CalendarEntry {

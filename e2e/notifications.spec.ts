@@ -1,10 +1,7 @@
 import { createAccount, publishEvent, registerPlayer, sendRequest } from "./support/api";
 import { expect, openApp, pressButton, test } from "./support/fixtures";
-import {
-  getSystemNotifications,
-  openAppWithPermission,
-  sendDecision,
-} from "./support/notifications";
+import { getSystemNotifications, openAppWithPermission } from "./support/notifications";
+import { decideRegistrations } from "./support/registrations";
 
 const createPendingRegistration = async () => {
   const [organizer, player] = await Promise.all([createAccount(), createAccount()]);
@@ -17,7 +14,7 @@ const createPendingRegistration = async () => {
     player,
     event,
     registration,
-    approveRegistration: () => sendDecision(organizer, registration, { status: "approved" }),
+    approveRegistration: () => decideRegistrations(organizer, [registration], "approved"),
     cancelEvent: () =>
       sendRequest(organizer, `POST /events/${event.id}/cancel`, { reason: "Fire ban" }),
   };

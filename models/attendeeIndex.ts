@@ -12,6 +12,13 @@ export interface AttendeeIndex {
   byId: ReadonlyMap<string, Attendee>;
 }
 
+const compareCodeUnits = (first: string, second: string): number => {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+};
+
 export const buildAttendeeIndex = (attendees: readonly Attendee[]): AttendeeIndex => ({
   entries: attendees
     .map((attendee) => {
@@ -22,10 +29,7 @@ export const buildAttendeeIndex = (attendees: readonly Attendee[]): AttendeeInde
       };
     })
     // searchText has no accents or case, so code unit order is alphabetical.
-    .sort(
-      ({ searchText: first }, { searchText: second }) =>
-        Number(first > second) - Number(first < second),
-    ),
+    .sort((first, second) => compareCodeUnits(first.searchText, second.searchText)),
   byCode: new Map(attendees.map((attendee) => [attendee.bookingCode, attendee])),
   byId: new Map(attendees.map((attendee) => [attendee.id, attendee])),
 });

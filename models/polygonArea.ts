@@ -32,13 +32,15 @@ export const calculateAreaM2 = (vertices: Vertices): number =>
 
 /** Returns the intervals of the parallel at `lat` that are inside the polygon. */
 const listInteriorIntervals = (vertices: Vertices, lat: number): LongitudeInterval[] => {
+  const isNorth = (vertex: Position): boolean => vertex.lat > lat;
   const crossings = listEdges(vertices)
-    .filter(([start, end]) => start.lat <= lat !== end.lat <= lat)
+    .filter(([start, end]) => isNorth(start) !== isNorth(end))
     .map(
       ([start, end]) =>
         start.lng + ((lat - start.lat) / (end.lat - start.lat)) * (end.lng - start.lng),
     )
     .sort((first, second) => first - second);
+  // The parallel enters the polygon at each even crossing and leaves it at the next.
   return listEdges(crossings)
     .filter((_, index) => index % 2 === 0)
     .map(([west, east]) => ({ west, east }));

@@ -5,6 +5,7 @@ import type {
   RegistrationDecision,
   RegistrationStatus,
 } from "@/api/schema";
+import { getOverlap } from "./bookingConflicts";
 import { getEventStatus } from "./event";
 
 /** The status that the organizer sets. "pending" undoes a rejection. */
@@ -44,12 +45,7 @@ export const findOverlappingEvents = (
   registrations
     .filter(({ status, eventId }) => isActiveStatus(status) && eventId !== event.id)
     .map((registration) => registration.event)
-    .filter(
-      (other) =>
-        other.status === "published" &&
-        Date.parse(other.arrivalAt) < Date.parse(event.endAt) &&
-        Date.parse(event.arrivalAt) < Date.parse(other.endAt),
-    );
+    .filter((other) => other.status === "published" && getOverlap(event, other) !== null);
 
 /** "valid", or the reason why a registration has no QR code. */
 export type TicketValidity =

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** Makes Android's back button call `onBack` in place of leaving the screen. */
-export const useBackButton = (onBack: () => void): void => {
+/** Makes Android's back button call `onBack` in place of leaving the screen, while `isEnabled`. */
+export const useBackButton = (onBack: () => void, isEnabled = true): void => {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (Platform.OS !== "android") {
+    if (Platform.OS !== "android" || !isEnabled) {
       return;
     }
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -14,5 +14,5 @@ export const useBackButton = (onBack: () => void): void => {
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 };

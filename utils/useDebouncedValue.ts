@@ -1,5 +1,7 @@
 import { useEffect, useState } from "react";
 
+export const SEARCH_DEBOUNCE_MS = 250;
+
 /** Returns the latest `value` that has stayed unchanged for `delayMs`. */
 export const useDebouncedValue = <Value>(value: Value, delayMs: number): Value => {
   const [debouncedValue, setDebouncedValue] = useState(value);

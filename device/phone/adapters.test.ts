@@ -57,7 +57,17 @@ test("a calendar entry is created in the Athens time zone", async () => {
 test("a location fix becomes a Position", async () => {
   Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 38, longitude: 23.7 } });
 
-  expect(await location.getPosition()).toEqual({ lat: 38, lng: 23.7 });
+  expect(await location.getPosition("approximate")).toEqual({ lat: 38, lng: 23.7 });
+});
+
+test("a precise position asks for the highest accuracy", async () => {
+  Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 38, longitude: 23.7 } });
+
+  await location.getPosition("precise");
+
+  expect(Location.getCurrentPositionAsync.mock.lastCall[0].accuracy).toBe(
+    Location.Accuracy.Highest,
+  );
 });
 
 test("a shared file is written to the cache and passed to the share sheet", async () => {

@@ -4,8 +4,8 @@ import {
   createFieldAtHome,
   getSystemNotifications,
   openAppWithPermission,
-  sendDecision,
 } from "../support/notifications";
+import { decideRegistrations } from "../support/registrations";
 
 const ORESTIADA = { lat: 41.5, lng: 26.53 };
 
@@ -27,7 +27,7 @@ test("with new events off, a nearby event sends no push and an approval still do
     fieldPartIds: [field.parts[1].id],
     title: "Toggle Off",
   });
-  await sendDecision(organizer, await registerPlayer(player, event), { status: "approved" });
+  await decideRegistrations(organizer, [await registerPlayer(player, event)], "approved");
 
   await expect(notifications).toHaveText([/Registration approved.*Toggle Off/s]);
   await page.goto("/notifications");

@@ -1,5 +1,6 @@
 import type { Session } from "@/api/schema";
 import { createAccount, generateEmail, publishEvent, sendRequest } from "./api";
+import { registerTeam } from "./teams";
 
 /** Publishes an event with `teamCount` × `teamSize` approved registrations. */
 export const publishEventWithTeams = async (
@@ -13,12 +14,7 @@ export const publishEventWithTeams = async (
     const { id: teamId } = await sendRequest(captain, "POST /teams", { name: `Team ${teamIndex}` });
     const emails = Array.from({ length: teamSize - 1 }, generateEmail);
     await sendRequest(captain, `POST /teams/${teamId}/invitations`, { emails });
-    const { members } = await sendRequest(captain, `GET /teams/${teamId}`);
-    const memberIds = members.map((member) => member.id);
-    await sendRequest(captain, `POST /events/${event.id}/team-registrations`, {
-      teamId,
-      memberIds,
-    });
+    await registerTeam({ id: teamId, captain }, event);
   }
   return event;
 };

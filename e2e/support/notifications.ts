@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import type { Registration, Session } from "@/api/schema";
+import type { Session } from "@/api/schema";
 import { createField, sendRequest } from "./api";
 import { openApp } from "./fixtures";
 
@@ -10,12 +10,6 @@ export const createFieldAtHome = async (organizer: Session, player: Session, pos
   await sendRequest(player, "PATCH /me", { homeLat: position.lat, homeLng: position.lng });
   return createField(organizer, position);
 };
-
-export const sendDecision = (organizer: Session, registration: Registration, decision) =>
-  sendRequest(organizer, `POST /events/${registration.eventId}/registration-decisions`, {
-    registrationIds: [registration.id],
-    ...decision,
-  });
 
 /** Waits for the first sync, after which every new notification is displayed. */
 export const openAppWithPermission = async (page: Page, account: Session, path, storage = {}) => {

@@ -28,7 +28,10 @@ export const createMember = async (team: CaptainedTeam, displayName: string): Pr
   return member;
 };
 
-export const registerTeam = async ({ id: teamId, captain }: CaptainedTeam, event: Event) => {
+export const registerTeam = async (
+  { id: teamId, captain }: Pick<CaptainedTeam, "id" | "captain">,
+  event: Event,
+) => {
   const { members } = await sendRequest(captain, `GET /teams/${teamId}`);
   const memberIds = members.map((member) => member.id);
   await sendRequest(captain, `POST /events/${event.id}/team-registrations`, { teamId, memberIds });

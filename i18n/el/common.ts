@@ -8,7 +8,6 @@ export const common: typeof english = {
   save: "Αποθήκευση",
   saving: "Αποθήκευση…",
   edit: "Επεξεργασία",
-  delete: "Διαγραφή",
   deleting: "Διαγραφή…",
   remove: "Αφαίρεση",
   clear: "Καθαρισμός",

@@ -6,7 +6,6 @@ export const common = {
   save: "Save",
   saving: "Saving…",
   edit: "Edit",
-  delete: "Delete",
   deleting: "Deleting…",
   remove: "Remove",
   clear: "Clear",

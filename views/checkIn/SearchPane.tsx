@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, type QueryState, Screen, goBack } from "@/components";
+import { Button, type QueryState, Screen } from "@/components";
 import { searchAttendees } from "@/models/attendeeIndex";
 import { formatBookingCode, parseBookingCode } from "@/models/bookingCode";
 import { useBackButton } from "@/utils/useBackButton";
@@ -33,7 +33,7 @@ export const SearchPane = ({
   const { index, checkInsByCode } = query.data;
   const typedCode = parseBookingCode(searchText);
 
-  useBackButton(isFocused ? onBack : goBack);
+  useBackButton(onBack, isFocused);
 
   const handleSearchTextChange = (text: string): void => {
     const code = parseBookingCode(text);

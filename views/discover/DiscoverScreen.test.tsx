@@ -41,10 +41,15 @@ const pressLabel = async (label) => fireEvent.press(await screen.findByLabelText
 const pressText = async (text) => fireEvent.press(await screen.findByText(text));
 
 describe("position", () => {
-  test("without a position, all of Greece is listed and no permission is requested", async () => {
-    const { api, services } = await renderDiscover();
+  test("without a position, all of Greece is listed", async () => {
+    const { api } = await renderDiscover();
 
     await expectLastQuery(api, {});
+  });
+
+  test("opening Discover requests no permission", async () => {
+    const { services } = await renderDiscover();
+
     expect(services.location.requestPermission).not.toHaveBeenCalled();
   });
 
@@ -52,6 +57,11 @@ describe("position", () => {
     const { api } = await renderDiscover({ services: createLocatedServices(), user: userWithHome });
 
     await expectLastQuery(api, { lat: "37.98", lng: "23.73", radiusKm: "100" });
+  });
+
+  test("an event shows its distance from the phone", async () => {
+    await renderDiscover({ services: createLocatedServices() });
+
     expect(await screen.findByText("Parnitha Woods · 19 km")).toBeOnTheScreen();
   });
 

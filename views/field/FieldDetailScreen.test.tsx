@@ -83,3 +83,12 @@ test("Event Detail draws the booked part when the field cannot be loaded", async
   const map = await screen.findByTestId("map");
   expect(map.props.polygons).toContainEqual(expect.objectContaining({ vertices }));
 });
+
+test("an event that has started since the response is not upcoming", async () => {
+  const started = buildEvent({ id: "event-2", title: "Started", startAt: "2027-01-09T09:00:00Z" });
+
+  await openField({}, [started, buildEvent()]);
+
+  await screen.findByText("Operation Pine Ridge");
+  expect(screen.queryByText("Started")).toBeNull();
+});

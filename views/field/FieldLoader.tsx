@@ -8,6 +8,7 @@ import {
   Screen,
   ScreenScrollView,
   SkeletonBlock,
+  hideUntilRefetched,
 } from "@/components";
 import { hasErrorCode } from "@/models/errors";
 
@@ -24,17 +25,16 @@ export const FieldLoader = ({
   waitsForRefetch,
   children,
 }: FieldLoaderProps): ReactElement => {
-  const query = useField(fieldId);
+  const fieldQuery = useField(fieldId);
+  const query = waitsForRefetch ? hideUntilRefetched(fieldQuery) : fieldQuery;
 
-  const isWaiting = waitsForRefetch && !query.isFetchedAfterMount;
-
-  if (query.data && !isWaiting && !hasErrorCode(query.error, "not_found")) {
+  if (query.data && !hasErrorCode(query.error, "not_found")) {
     return children(query.data, query);
   }
   return (
     <Screen>
       <ScreenScrollView>
-        {query.error && !isWaiting ? (
+        {query.error ? (
           <ErrorState query={query} />
         ) : (
           <>

@@ -4,10 +4,10 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useUpcomingFieldEvents } from "@/api/fields";
 import { ListGroup, ListSkeleton, Notice, Section, TextButton } from "@/components";
 import { getErrorMessage } from "@/utils/errorMessage";
 import { useFormatter } from "@/utils/formatter";
+import { useOpenEvents } from "@/views/discover/useOpenEvents";
 import { EventRow } from "@/views/event/EventRow";
 
 const INITIAL_EVENT_COUNT = 3;
@@ -16,13 +16,7 @@ const EVENT_COUNT_STEP = 10;
 const UpcomingEventList = ({ fieldId }: { fieldId: string }): ReactElement => {
   const { t } = useTranslation();
   const { formatPattern, formatShortDate } = useFormatter();
-  const {
-    data: events,
-    error,
-    refetch,
-    hasNextPage,
-    fetchNextPage,
-  } = useUpcomingFieldEvents(fieldId);
+  const { data: events, error, refetch, hasNextPage, fetchNextPage } = useOpenEvents({ fieldId });
   const [visibleCount, setVisibleCount] = useState(INITIAL_EVENT_COUNT);
 
   if (!events) {

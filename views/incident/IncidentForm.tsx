@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Eye from "lucide-react-native/icons/eye";
 import Flag from "lucide-react-native/icons/flag";
@@ -27,6 +26,7 @@ import {
 } from "@/components";
 import { getAthensDate } from "@/utils/athensTime";
 import { useFormatter } from "@/utils/formatter";
+import { useDismissTo } from "@/utils/useDismissTo";
 import { useNow } from "@/utils/useNow";
 import { createLengthValidator } from "@/utils/validation";
 import { EventLinkSheet } from "./EventLinkSheet";
@@ -47,6 +47,7 @@ export const IncidentForm = ({ scope, incident }: IncidentFormProps): ReactEleme
   const { t } = useTranslation();
   const { formatLongDate } = useFormatter();
   const now = useNow();
+  const dismissTo = useDismissTo();
   const saveIncident = useSaveIncident(scope, incident?.id);
   const form = useForm({ defaultValues: buildFormValues(incident) });
   const [occurredAt, event, severity] = useWatch({
@@ -76,7 +77,7 @@ export const IncidentForm = ({ scope, incident }: IncidentFormProps): ReactEleme
   const submitForm = form.handleSubmit((values) =>
     saveIncident.mutateAsync(buildIncidentInput(values)).then(() => {
       showSuccessToast(t("incident.saved"));
-      router.dismissTo(getIncidentListPath(scope));
+      dismissTo(getIncidentListPath(scope));
     }, showErrorToast),
   );
 

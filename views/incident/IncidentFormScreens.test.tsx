@@ -1,4 +1,6 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { router } from "expo-router";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { queryClient } from "@/api/queryClient";
 import { FakeApi } from "@/test/fakeApi";
 import { renderApp } from "@/test/renderApp";
 
@@ -84,4 +86,25 @@ test("a confirmed deletion returns to the list", async () => {
 
   await screen.findByText("No incidents");
   expect(api.listRequests("DELETE /incidents/{incidentId}")).toHaveLength(1);
+});
+
+test("the form starts from the server's incident and not from a cached one", async () => {
+  const cachedIncident = { ...incident, text: "Outdated" };
+  queryClient.setQueryData(["incidents", incident.id], cachedIncident, { updatedAt: 1 });
+
+  await renderForm(incident.id);
+
+  expect(screen.getByLabelText("Description")).toHaveDisplayValue("Blind fire");
+});
+
+test("a save that ends after the user has moved on does not navigate", async () => {
+  const api = await renderForm(incident.id);
+  const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 5000, incident));
+  api.setResponse("PUT /incidents/{incidentId}", respondSlowly);
+  fireEvent.press(screen.getByText("Save"));
+  await act(async () => router.navigate("/teams/new"));
+
+  await act(() => jest.advanceTimersByTimeAsync(6000));
+
+  expect(screen).toHavePathname("/teams/new");
 });

@@ -1,9 +1,9 @@
-import { router } from "expo-router";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type IncidentScope, useDeleteIncident, useIncident } from "@/api/incidents";
-import { IconButton, MutationSheet, QueryView, Screen } from "@/components";
+import { IconButton, MutationSheet, QueryView, Screen, hideUntilRefetched } from "@/components";
+import { useDismissTo } from "@/utils/useDismissTo";
 import { IncidentForm } from "./IncidentForm";
 import { getIncidentListPath } from "./incidentPath";
 
@@ -27,9 +27,10 @@ export const EditIncidentScreen = ({
   incidentId,
 }: EditIncidentScreenProps): ReactElement => {
   const { t } = useTranslation();
-  const incidentQuery = useIncident(incidentId);
+  const incidentQuery = hideUntilRefetched(useIncident(incidentId));
+  const dismissTo = useDismissTo();
   const deleteIncident = useDeleteIncident(incidentId);
-  const [isDeleting, setIsDeleting] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <Screen
@@ -40,7 +41,7 @@ export const EditIncidentScreen = ({
             variant="destructive"
             icon={Trash}
             label={t("incident.delete.action")}
-            onPress={() => setIsDeleting(true)}
+            onPress={() => setIsConfirming(true)}
           />
         )
       }
@@ -48,7 +49,7 @@ export const EditIncidentScreen = ({
       <QueryView query={incidentQuery}>
         {(incident) => <IncidentForm scope={scope} incident={incident} />}
       </QueryView>
-      {isDeleting && (
+      {isConfirming && (
         <MutationSheet
           mutation={deleteIncident}
           icon={Trash}
@@ -57,8 +58,8 @@ export const EditIncidentScreen = ({
           confirmTitle={t("incident.delete.action")}
           busyTitle={t("common.deleting")}
           successMessage={t("incident.delete.success")}
-          onSuccess={() => router.dismissTo(getIncidentListPath(scope))}
-          onClose={() => setIsDeleting(false)}
+          onSuccess={() => dismissTo(getIncidentListPath(scope))}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Screen>

@@ -99,16 +99,25 @@ test.each([
   expect(register.mock.calls).toEqual([["test-token"], ["test-token"]]);
 });
 
-test("the tap that launched the app opens its screen and marks it as read", async () => {
+const launchFromNotification = () => {
   const services = createFakeServices();
   services.notifications.subscribeToTaps.mockImplementationOnce((listener) => {
     listener({ path: "/events/event-1", notificationId: "notification-1" });
     return jest.fn();
   });
 
-  const { api } = await renderWithTicket("/", { services });
+  return renderWithTicket("/", { services });
+};
+
+test("the tap that launched the app opens its screen", async () => {
+  await launchFromNotification();
 
   expect(screen).toHavePathname("/events/event-1");
+});
+
+test("the tap that launched the app marks its notification as read", async () => {
+  const { api } = await launchFromNotification();
+
   expect(api.listRequests("POST /notifications/{notificationId}/read")).toHaveLength(1);
 });
 
@@ -130,12 +139,19 @@ test("the approvals toggle also turns reminders off", async () => {
   expect(getSchedule(services)).toEqual([]);
 });
 
-test("signing out disconnects and clears the notifications of the account", async () => {
+test("signing out clears the notifications of the account", async () => {
   const { services } = await renderWithTicket("/settings");
 
   await advanceTime(10, () => clearSession(services.tokenStorage));
 
   expect(services.notifications.clearAllNotifications).toHaveBeenCalled();
+});
+
+test("signing out disconnects", async () => {
+  const { services } = await renderWithTicket("/settings");
+
+  await advanceTime(10, () => clearSession(services.tokenStorage));
+
   expect(services.notifications.pushGateway.unregister).toHaveBeenCalled();
 });
 

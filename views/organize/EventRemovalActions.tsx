@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
@@ -14,6 +13,7 @@ import {
   MutationSheet,
   showFormError,
 } from "@/components";
+import { useDismissTo } from "@/utils/useDismissTo";
 import { createLengthValidator } from "@/utils/validation";
 
 const validateReason = createLengthValidator(1, 500);
@@ -21,6 +21,7 @@ const validateReason = createLengthValidator(1, 500);
 export const EventRemovalActions = ({ event }: { event: Event }): ReactElement => {
   const { t } = useTranslation();
   const cancelEvent = useCancelEvent(event.id);
+  const dismissTo = useDismissTo();
   const deleteEvent = useDeleteEvent(event.id);
   const form = useForm({ defaultValues: { reason: "" } });
   const [openSheet, setOpenSheet] = useState<"cancel" | "delete" | null>(null);
@@ -89,7 +90,7 @@ export const EventRemovalActions = ({ event }: { event: Event }): ReactElement =
           busyTitle={t("common.deleting")}
           mutation={deleteEvent}
           successMessage={t("organize.deleted")}
-          onSuccess={() => router.dismissTo("/organize")}
+          onSuccess={() => dismissTo("/organize")}
           onClose={closeSheet}
         />
       )}

@@ -25,7 +25,7 @@ export const StatusTracker = ({ registration }: { registration: Registration }):
       {buildRegistrationSteps(registration).map(({ name, state, time }) => {
         const title = t(`registration.steps.${name}`);
         const timeText =
-          time && (getDayOffset(time, now) === 0 ? formatTime : formatDateTime)(time);
+          time && (getDayOffset(time, now) === 0 ? formatTime(time) : formatDateTime(time));
         return (
           <Column
             key={name}

@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import MailCheck from "lucide-react-native/icons/mail-check";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -55,7 +56,7 @@ export const CodeScreen = ({
   });
   const [code, setCode] = useState("");
   const [sentAt, setSentAt] = useState(now);
-  useBackButton(onBack);
+  useBackButton(onBack, useIsFocused());
 
   const resendSeconds = RESEND_DELAY_SECONDS - Math.round((now - sentAt) / 1000);
   const isCodeRefused = isCodeError(submission.error) && submission.variables === code;

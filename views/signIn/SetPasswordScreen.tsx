@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import KeyRound from "lucide-react-native/icons/key-round";
 import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
@@ -38,6 +39,7 @@ export const SetPasswordScreen = (): ReactElement => {
   const { t } = useTranslation();
   const email = useSessionStore((state) => state.user?.email ?? "");
   const requestCode = useRequestCode();
+  const navigation = useNavigation();
   const setPassword = useSetPassword();
   const form = useForm({ defaultValues: { password: "" } });
   const [isCodeSent, setIsCodeSent] = useState(false);
@@ -49,7 +51,9 @@ export const SetPasswordScreen = (): ReactElement => {
   const savePassword = async (code: string): Promise<void> => {
     await setPassword.mutateAsync({ code, password: form.getValues("password") });
     showSuccessToast(t("signIn.passwordSaved"));
-    goBack();
+    if (navigation.isFocused()) {
+      goBack();
+    }
   };
 
   if (isCodeSent) {

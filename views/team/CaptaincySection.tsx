@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import Crown from "lucide-react-native/icons/crown";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
@@ -6,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { Team, TeamMember } from "@/api/schema";
 import { useDeleteTeam } from "@/api/teams";
 import { ListGroup, ListRow, MutationSheet, Section, Sheet, Text } from "@/components";
+import { useDismissTo } from "@/utils/useDismissTo";
 import { TransferSheet } from "./MemberSheet";
 import { getMemberRowContent } from "./memberRowContent";
 
@@ -40,6 +40,7 @@ const SuccessorSheet = ({ team, onClose }: { team: Team; onClose: () => void }):
 /** The two ways in which a captain gives up a team. */
 export const CaptaincySection = ({ team }: { team: Team }): ReactElement => {
   const { t } = useTranslation();
+  const dismissTo = useDismissTo();
   const deleteTeam = useDeleteTeam(team.id);
   const [openSheet, setOpenSheet] = useState<"transfer" | "delete" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -70,7 +71,7 @@ export const CaptaincySection = ({ team }: { team: Team }): ReactElement => {
           confirmTitle={t("team.delete.action")}
           busyTitle={t("common.deleting")}
           successMessage={t("team.delete.success")}
-          onSuccess={() => router.dismissTo("/teams")}
+          onSuccess={() => dismissTo("/teams")}
           onClose={closeSheet}
         />
       )}

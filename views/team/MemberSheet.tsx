@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import Crown from "lucide-react-native/icons/crown";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import { type ReactElement, useState } from "react";
@@ -6,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { TeamMember } from "@/api/schema";
 import { useRemoveMember, useTransferCaptaincy } from "@/api/teamMembers";
 import { ListGroup, ListRow, MutationSheet, Sheet } from "@/components";
+import { useDismissTo } from "@/utils/useDismissTo";
 import { getMemberName } from "./memberRowContent";
 
 interface MemberSheetProps {
@@ -15,6 +15,7 @@ interface MemberSheetProps {
 
 export const TransferSheet = ({ member, onClose }: MemberSheetProps): ReactElement => {
   const { t } = useTranslation();
+  const dismissTo = useDismissTo();
   const transferCaptaincy = useTransferCaptaincy(member);
   const name = getMemberName(member, t);
 
@@ -28,7 +29,7 @@ export const TransferSheet = ({ member, onClose }: MemberSheetProps): ReactEleme
       confirmTitle={t("team.transfer.action")}
       busyTitle={t("common.saving")}
       successMessage={t("team.transfer.success", { name })}
-      onSuccess={() => router.dismissTo(`/teams/${member.teamId}`)}
+      onSuccess={() => dismissTo(`/teams/${member.teamId}`)}
       onClose={onClose}
     />
   );

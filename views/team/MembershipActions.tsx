@@ -103,7 +103,7 @@ export const InvitationButtons = ({
 
 export const LeaveTeamRow = ({ team }: MembershipProps): ReactElement => {
   const { t } = useTranslation();
-  const [isLeaving, setIsLeaving] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <>
@@ -112,10 +112,12 @@ export const LeaveTeamRow = ({ team }: MembershipProps): ReactElement => {
           icon={LogOut}
           titleColor="error"
           title={t("team.leave.action")}
-          onPress={() => setIsLeaving(true)}
+          onPress={() => setIsConfirming(true)}
         />
       </ListGroup>
-      {isLeaving && <LeaveSheet team={team} action="leave" onClose={() => setIsLeaving(false)} />}
+      {isConfirming && (
+        <LeaveSheet team={team} action="leave" onClose={() => setIsConfirming(false)} />
+      )}
     </>
   );
 };

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { type PropsWithChildren, type ReactElement, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -18,6 +17,7 @@ import {
 } from "@/components";
 import { TEAM_LINK_TYPES } from "@/models/teamLink";
 import { getErrorMessage } from "@/utils/errorMessage";
+import { useDismissTo } from "@/utils/useDismissTo";
 import {
   buildFormValues,
   buildTeamInput,
@@ -33,6 +33,7 @@ export const TeamForm = ({ team, children }: PropsWithChildren<{ team?: Team }>)
   // A new team exists before its logo is uploaded, so a retry must update it.
   const [teamId, setTeamId] = useState(team?.id);
   const saveTeam = useSaveTeam(teamId);
+  const dismissTo = useDismissTo();
   const setLogo = useSetTeamLogo();
   const form = useForm({ defaultValues });
   const [name, logoUri] = useWatch({ control: form.control, name: ["name", "logoUri"] });
@@ -45,7 +46,7 @@ export const TeamForm = ({ team, children }: PropsWithChildren<{ team?: Team }>)
         await setLogo.mutateAsync({ teamId: id, imageUri: values.logoUri });
       }
       showSuccessToast(t("team.form.saved"));
-      router.dismissTo(`/teams/${id}`);
+      dismissTo(`/teams/${id}`);
     } catch (error) {
       showFormError(form, error);
     }

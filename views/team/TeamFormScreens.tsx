@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useTeam } from "@/api/teams";
-import { NotFoundState, QueryView, Screen } from "@/components";
+import { NotFoundState, QueryView, Screen, hideUntilRefetched } from "@/components";
 import { CaptaincySection } from "./CaptaincySection";
 import { TeamForm } from "./TeamForm";
 
@@ -17,7 +17,7 @@ export const NewTeamScreen = (): ReactElement => {
 
 export const EditTeamScreen = ({ teamId }: { teamId: string }): ReactElement => {
   const { t } = useTranslation();
-  const teamQuery = useTeam(teamId);
+  const teamQuery = hideUntilRefetched(useTeam(teamId));
 
   return (
     <Screen title={t("team.form.editTitle")}>

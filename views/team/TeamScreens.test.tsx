@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { queryClient } from "@/api/queryClient";
 import { FakeApi, buildErrorResponse } from "@/test/fakeApi";
 import { renderApp } from "@/test/renderApp";
 import { buildTeam } from "@/test/teamBuilders";
@@ -19,6 +20,17 @@ describe("team form", () => {
     await screen.findByLabelText("Remove logo");
     fireEvent.press(screen.getByText("Create team"));
   };
+
+  test("editing starts from the server's team and not from a cached one", async () => {
+    queryClient.setQueryData(["teams", "team-1"], buildTeam({ name: "Outdated" }), {
+      updatedAt: 1,
+    });
+    const api = new FakeApi().setResponse("GET /teams/{teamId}", buildTeam());
+
+    await renderApp("/teams/team-1/edit", { api });
+
+    expect(await screen.findByLabelText("Team name")).toHaveDisplayValue("Attica Wolves");
+  });
 
   test("with gallery access denied, the team is created without a logo", async () => {
     const { imagePicker } = await renderFilledForm();

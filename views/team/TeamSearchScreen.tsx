@@ -12,10 +12,8 @@ import {
   SearchField,
   spacing,
 } from "@/components";
-import { useDebouncedValue } from "@/utils/useDebouncedValue";
+import { SEARCH_DEBOUNCE_MS, useDebouncedValue } from "@/utils/useDebouncedValue";
 import { TEAM_ROW_LOGO_SIZE, TeamRow } from "./TeamRow";
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 export const TeamSearchScreen = (): ReactElement => {
   const { t } = useTranslation();

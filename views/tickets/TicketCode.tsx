@@ -55,7 +55,7 @@ export const TicketCode = ({ registrationId, bookingCode }: TicketCodeProps): Re
 };
 
 const styles = StyleSheet.create({
-  qrCode: { marginTop: QUIET_ZONE_SIZE, marginBottom: spacing.lg },
+  qrCode: { marginVertical: QUIET_ZONE_SIZE },
   bookingCode: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,11 +1,11 @@
 import * as Haptics from "expo-haptics";
-import { router, useNavigation } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { FieldPartBooking } from "@/api/schema";
 import { showErrorToast, showSuccessToast } from "@/components";
 import { ApiError } from "@/models/errors";
 import { buildEventInput } from "@/models/eventForm";
+import { useDismissTo } from "@/utils/useDismissTo";
 import type { WizardState } from "./useEventWizard";
 
 export type SubmitAction = "saveDraft" | "saveChanges" | "publish";
@@ -22,7 +22,7 @@ export const useWizardSubmission = (
   onConflict: (conflicts: FieldPartBooking[]) => void,
 ): WizardSubmission => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const dismissTo = useDismissTo();
   const [pendingAction, setPendingAction] = useState<SubmitAction | null>(null);
   const [isPublishRefused, setIsPublishRefused] = useState(false);
 
@@ -43,10 +43,7 @@ export const useWizardSubmission = (
     try {
       const event = await saveEvent(buildEventInput(values, validSchedule), action === "publish");
       showSuccessToast(t(`wizard.outcomes.${action}`));
-      // The user may have left the wizard during a slow request.
-      if (navigation.isFocused()) {
-        router.dismissTo(`/events/${event.id}/manage`);
-      }
+      dismissTo(`/events/${event.id}/manage`);
     } catch (error) {
       // After a NetworkError, the server may have published the event.
       setIsPublishRefused(action === "publish" && error instanceof ApiError);

@@ -1,4 +1,6 @@
+import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { BackHandler, Platform } from "react-native";
 import { queryClient } from "@/api/queryClient";
 import { convertToPolygon } from "@/models/polygon";
 import { buildField } from "@/test/builders";
@@ -170,4 +172,27 @@ test("the phone's location fills the coordinates without rounding", async () => 
   await pressButton("Use my location");
 
   expect(await screen.findByDisplayValue("37.98765, 23.73456")).toBeOnTheScreen();
+});
+
+test("the editor asks for a precise position", async () => {
+  const services = createFakeServices();
+  services.location.requestPermission.mockResolvedValue("granted");
+  services.location.getPosition.mockResolvedValue(southWest);
+  await openEditor({}, services);
+
+  await pressButton("Use my location");
+
+  expect(services.location.getPosition).toHaveBeenLastCalledWith("precise");
+});
+
+test("a map editor under another screen releases Android's back button", async () => {
+  await openEditor();
+  const remove = jest.fn();
+  const addListener = jest.spyOn(BackHandler, "addEventListener").mockReturnValue({ remove });
+  await pressButton("Draw the boundary");
+  addListener.mockRestore();
+
+  await act(async () => router.navigate("/notifications"));
+
+  expect(remove).toHaveBeenCalledTimes(Platform.OS === "android" ? 1 : 0);
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import Pointer from "lucide-react-native/icons/pointer";
@@ -63,7 +64,7 @@ export const MapEditorFrame = ({
   ...props
 }: MapEditorFrameProps): ReactElement => {
   const { t } = useTranslation();
-  const locationRequest = useRequestLocation();
+  const locationRequest = useRequestLocation("precise");
   const cameraRef = useRef<MapCamera>(null);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
 
@@ -76,7 +77,7 @@ export const MapEditorFrame = ({
   );
 
   const requestClose = (): void => (props.hasChanges ? setIsConfirmingClose(true) : onClose());
-  useBackButton(requestClose);
+  useBackButton(requestClose, useIsFocused());
 
   const applyPhonePosition = (position: Position | null): void => {
     if (position) {

@@ -73,7 +73,7 @@ export const PolygonEditor = ({
     return t(vertices.length < 3 ? "field.drawing.startHint" : "field.drawing.adjustHint");
   };
 
-  const handleOptions = { t, state, color, applyEdit };
+  const markerOptions = { t, state, color, applyEdit };
 
   return (
     <MapEditorFrame
@@ -83,8 +83,8 @@ export const PolygonEditor = ({
       error={error}
       polygons={[{ id: "edited", vertices, strokeColor, fillColor: getFillColor(strokeColor) }]}
       markers={[
-        ...buildMidpointMarkers(handleOptions, mapWidthKm * MIN_MIDPOINT_EDGE_RATIO),
-        ...buildVertexMarkers(handleOptions),
+        ...buildMidpointMarkers(markerOptions, mapWidthKm * MIN_MIDPOINT_EDGE_RATIO),
+        ...buildVertexMarkers(markerOptions),
       ]}
       onPosition={appendVertex}
       onRegionChange={setRegion}

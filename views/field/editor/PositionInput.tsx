@@ -25,7 +25,7 @@ export const PositionInput = ({
 }: PositionInputProps): ReactElement => {
   const { t } = useTranslation();
   const { hasTiles } = useDeviceServices().map;
-  const locationRequest = useRequestLocation();
+  const locationRequest = useRequestLocation("precise");
 
   const validateCoordinates = (text: string): string | undefined => {
     const { error } = parseCoordinates(text);

@@ -25,13 +25,15 @@ export const DecisionButtons = ({
 
   const renderButton = (
     status: DecisionStatus,
+    isPrimary: boolean,
     buttonProps: Partial<ComponentProps<typeof Button>>,
   ): ReactElement | null => {
     const eligible = registrations.filter((item) => allowsDecision(item.status, status));
     const title = t(`registration.decisions.${status}.action`);
     return eligible.length === 0 ? null : (
       <Button
-        title={showsCount && buttonProps.flex ? `${title} ${eligible.length}` : title}
+        flex={isPrimary}
+        title={showsCount && isPrimary ? `${title} ${eligible.length}` : title}
         busyTitle={t(`registration.decisions.${status}.busy`)}
         isBusy={busyStatus === status}
         disabled={busyStatus !== undefined}
@@ -40,13 +42,13 @@ export const DecisionButtons = ({
       />
     );
   };
-  const approveButton = renderButton("approved", { flex: true, icon: Check });
-  const flex = approveButton === null;
+  const approveButton = renderButton("approved", true, { icon: Check });
+  const isOnlyButton = approveButton === null;
 
   return (
     <>
-      {renderButton("rejected", { flex, variant: "destructive" }) ??
-        renderButton("pending", { flex, variant: "secondary" })}
+      {renderButton("rejected", isOnlyButton, { variant: "destructive" }) ??
+        renderButton("pending", isOnlyButton, { variant: "secondary" })}
       {approveButton}
     </>
   );

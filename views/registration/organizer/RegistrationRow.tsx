@@ -23,7 +23,7 @@ interface RegistrationRowProps {
   registration: OrganizerRegistration;
   now: number;
   showsStatus: boolean;
-  /** False once the event takes no more decisions. */
+  /** False when the event or the status filter allows no decision. */
   hasCheckboxColumn: boolean;
   isSelected: boolean;
   onToggle: () => void;

@@ -1,5 +1,6 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, within } from "expo-router/testing-library";
+import { invalidateResources } from "@/api/queryClient";
 import { buildEvent, buildRegistration } from "@/test/builders";
 import { FakeApi, buildErrorResponse } from "@/test/fakeApi";
 import { renderApp } from "@/test/renderApp";
@@ -66,6 +67,32 @@ test("a rejection made offline keeps the reason and the selection", async () => 
   await screen.findByText("You are offline");
   expect(screen.getByDisplayValue("Teams only")).toBeOnTheScreen();
   expect(screen.getByText("1 selected")).toBeOnTheScreen();
+});
+
+test.each([
+  ["is kept for the same player", "Nikos Pappas", "Teams only"],
+  ["is cleared for another player", "Eleni Markou", ""],
+])("the reason of a dismissed rejection %s", async (_description, name, expectedReason) => {
+  const api = await renderList();
+  const items = [
+    buildRegistration(),
+    buildRegistration({ id: "other", displayName: "Eleni Markou" }),
+  ];
+  api.setResponse("GET /events/{eventId}/registrations", { items, statusCounts: { pending: 2 } });
+  await act(() => invalidateResources("registrations"));
+  const togglePlayer = async (playerName) =>
+    fireEvent.press(await screen.findByRole("checkbox", { name: playerName }));
+  await togglePlayer("Nikos Pappas");
+  fireEvent.press(screen.getByText("Reject"));
+  fireEvent.changeText(await screen.findByLabelText("Reason (optional)"), "Teams only");
+  fireEvent(screen.getByLabelText("Reject this player?"), "accessibilityEscape");
+  await togglePlayer("Nikos Pappas");
+
+  await togglePlayer(name);
+  fireEvent.press(screen.getAllByText("Reject")[0]);
+
+  const reasonInputs = await screen.findAllByLabelText("Reason (optional)");
+  expect(reasonInputs.at(-1)).toHaveDisplayValue(expectedReason);
 });
 
 test.each([

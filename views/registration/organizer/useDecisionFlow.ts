@@ -39,6 +39,7 @@ export const useDecisionFlow = (
   const decide = useDecideRegistrations(eventId);
   const rejectionForm = useForm({ defaultValues: { reason: "" } });
   const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
+  const [reasonRecipientIds, setReasonRecipientIds] = useState<string[]>([]);
 
   const handleSuccess = (summary: DecisionSummary, decision: Decision): void => {
     onDecided(decision);
@@ -64,15 +65,23 @@ export const useDecisionFlow = (
   const sendDecision = (decision: Decision): void =>
     decide.mutate(decision, { onSuccess: handleSuccess, onError: handleError });
 
+  /** Keeps a typed reason only for the players that it was written for. */
+  const openRejectionSheet = (decision: Decision): void => {
+    const registrationIds = decision.registrations.map(({ id }) => id);
+    if (registrationIds.join() !== reasonRecipientIds.join()) {
+      rejectionForm.reset();
+      setReasonRecipientIds(registrationIds);
+    }
+    setOpenSheet({ name: "rejection", decision });
+  };
+
   return {
     openSheet,
     setOpenSheet,
     rejectionForm,
     busyStatus: decide.isPending ? decide.variables.status : undefined,
     requestDecision: (decision) =>
-      decision.status === "rejected"
-        ? setOpenSheet({ name: "rejection", decision })
-        : sendDecision(decision),
+      decision.status === "rejected" ? openRejectionSheet(decision) : sendDecision(decision),
     sendDecision,
   };
 };

@@ -1,9 +1,7 @@
 import { useState } from "react";
 import type { RegistrationFilter } from "@/api/registrationList";
 import type { RegistrationStatus } from "@/api/schema";
-import { useDebouncedValue } from "@/utils/useDebouncedValue";
-
-const SEARCH_DEBOUNCE_MS = 250;
+import { SEARCH_DEBOUNCE_MS, useDebouncedValue } from "@/utils/useDebouncedValue";
 
 interface RegistrationFilterState {
   /** Its `search` follows `searchText` after SEARCH_DEBOUNCE_MS. */

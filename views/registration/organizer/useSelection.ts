@@ -35,7 +35,9 @@ export const useSelection = (): Selection => {
     addRegistrations,
     removeRegistrations,
     toggleRegistration: (registration) =>
-      (isSelected(registration) ? removeRegistrations : addRegistrations)([registration]),
+      isSelected(registration)
+        ? removeRegistrations([registration])
+        : addRegistrations([registration]),
     clearSelection: () => setRegistrations([]),
   };
 };
