@@ -55,7 +55,8 @@ export const TicketCode = ({ registrationId, bookingCode }: TicketCodeProps): Re
 };
 
 const styles = StyleSheet.create({
-  qrCode: { marginVertical: QUIET_ZONE_SIZE },
+  // The padding of the booking code completes the margin below.
+  qrCode: { marginTop: QUIET_ZONE_SIZE, marginBottom: spacing.lg },
   bookingCode: {
     flexDirection: "row",
     alignItems: "center",
